@@ -1,0 +1,3 @@
+import type { account as englishAccount } from '../en/account';
+
+export const account: typeof englishAccount = {};

@@ -1,0 +1,3 @@
+import type { aiHelp as englishAiHelp } from '../en/aiHelp';
+
+export const aiHelp: typeof englishAiHelp = {};

@@ -1,0 +1,3 @@
+import type { allergies as englishAllergies } from '../en/allergies';
+
+export const allergies: typeof englishAllergies = {};

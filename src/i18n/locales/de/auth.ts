@@ -1,0 +1,3 @@
+import type { auth as englishAuth } from '../en/auth';
+
+export const auth: typeof englishAuth = {};

@@ -1,0 +1,3 @@
+import type { diary as englishDiary } from '../en/diary';
+
+export const diary: typeof englishDiary = {};

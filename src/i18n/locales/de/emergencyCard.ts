@@ -1,0 +1,3 @@
+import type { emergencyCard as englishEmergencyCard } from '../en/emergencyCard';
+
+export const emergencyCard: typeof englishEmergencyCard = {};

@@ -1,0 +1,3 @@
+import type { errors as englishErrors } from '../en/errors';
+
+export const errors: typeof englishErrors = {};

@@ -1,0 +1,3 @@
+import type { healthRecords as englishHealthRecords } from '../en/healthRecords';
+
+export const healthRecords: typeof englishHealthRecords = {};

@@ -1,0 +1,3 @@
+import type { home as englishHome } from '../en/home';
+
+export const home: typeof englishHome = {};

@@ -1,0 +1,3 @@
+import type { legal as englishLegal } from '../en/legal';
+
+export const legal: typeof englishLegal = {};

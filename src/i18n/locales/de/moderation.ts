@@ -1,0 +1,3 @@
+import type { moderation as englishModeration } from '../en/moderation';
+
+export const moderation: typeof englishModeration = {};

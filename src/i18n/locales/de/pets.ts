@@ -1,0 +1,3 @@
+import type { pets as englishPets } from '../en/pets';
+
+export const pets: typeof englishPets = {};

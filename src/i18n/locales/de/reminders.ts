@@ -1,0 +1,3 @@
+import type { reminders as englishReminders } from '../en/reminders';
+
+export const reminders: typeof englishReminders = {};

@@ -1,0 +1,3 @@
+import type { scanner as englishScanner } from '../en/scanner';
+
+export const scanner: typeof englishScanner = {};

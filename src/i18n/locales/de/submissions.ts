@@ -1,0 +1,3 @@
+import type { submissions as englishSubmissions } from '../en/submissions';
+
+export const submissions: typeof englishSubmissions = {};

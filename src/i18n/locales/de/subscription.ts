@@ -1,0 +1,3 @@
+import type { subscription as englishSubscription } from '../en/subscription';
+
+export const subscription: typeof englishSubscription = {};

@@ -1,0 +1,3 @@
+import type { sync as englishSync } from '../en/sync';
+
+export const sync: typeof englishSync = {};

@@ -1,0 +1,6 @@
+export const formats = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  list: '{{leading}} and {{last}}',
+};
