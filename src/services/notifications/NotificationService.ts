@@ -1,0 +1,3 @@
+export interface NotificationService {
+  cancelAllNotifications(): Promise<void>;
+}
