@@ -8,7 +8,7 @@ const PRO_PRODUCTS: Pick<Offer, 'id' | 'period'>[] = [
 
 const ISO_PERIOD_PATTERN = /^P(?:(\d+)Y)?(?:(\d+)M)?(?:(\d+)W)?(?:(\d+)D)?$/;
 
-function parseTrialPeriod(trialPeriod: string | null): Offer['trial'] {
+function parseTrialPeriod(trialPeriod?: string | null): Offer['trial'] {
   const [, years = 0, months = 0, weeks = 0, days = 0] = trialPeriod?.match(ISO_PERIOD_PATTERN) ?? [];
   const monthCount = Number(years) * 12 + Number(months);
   const dayCount = Number(weeks) * 7 + Number(days);
