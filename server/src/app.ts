@@ -1,0 +1,24 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { AppDependencies } from './dependencies.js';
+import { createErrorHandler } from './http/errorHandler.js';
+import { HttpError } from './http/HttpError.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import type { Route } from './http/route.js';
+import { createRouter } from './http/router.js';
+import { healthRoutes } from './modules/health/routes.js';
+
+export const routes: Route[] = [...healthRoutes];
+
+export function createApp(dependencies: AppDependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
+  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  app.use(createRouter(routes, dependencies));
+  app.use((request) => {
+    throw new HttpError(404, 'route_not_found', `No route matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}

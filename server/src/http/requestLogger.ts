@@ -1,0 +1,14 @@
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+/** Logs no headers or bodies, because they hold session tokens and sign-in codes. */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return ({ method, path }, response, next) => {
+    const startTime = performance.now();
+    response.on('finish', () => {
+      const durationMs = Math.round(performance.now() - startTime);
+      logger.info({ method, path, status: response.statusCode, durationMs }, 'Request completed');
+    });
+    next();
+  };
+}

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const MAX_LINE_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_DOCUMENT_LENGTH = 20_000;
+
+/** Trimmed text without U+0000, which a PostgreSQL text column cannot store. */
+export const textSchema = z
+  .string()
+  .trim()
+  .refine((text) => !text.includes('\0'), 'Text must not contain U+0000');
