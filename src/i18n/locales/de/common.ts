@@ -32,6 +32,7 @@ export const common: typeof englishCommon = {
   stepProgress: 'Schritt {{step}} von {{stepCount}}',
   errorTitle: 'Das hat nicht geklappt',
   errorMessage: 'Etwas ist schiefgelaufen. Bitte versuch es noch einmal.',
+  formInvalid: 'Bitte prüfe die markierten Felder.',
   saveFailed: 'Das konnte nicht gespeichert werden. Bitte versuch es noch einmal.',
   crashTitle: 'Plum ist gestolpert',
   crashMessage: 'Alles, was du gespeichert hast, ist noch da. Versuchen wir es noch einmal.',

@@ -30,6 +30,7 @@ export const common = {
   stepProgress: 'Step {{step}} of {{stepCount}}',
   errorTitle: 'That didn’t work',
   errorMessage: 'Something went wrong. Please try again.',
+  formInvalid: 'Please check the marked fields.',
   saveFailed: 'That couldn’t be saved. Please try again.',
   crashTitle: 'Plum tripped over something',
   crashMessage: 'Everything you saved is still here. Let’s try that again.',
