@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getToday } from '@/domain/dates';
 import type { LocalDate } from '@/domain/records';
 import { formatDisplayDate } from '@/i18n/format';
 
@@ -57,7 +57,7 @@ export function DateField({
         <DateTimePicker
           mode="date"
           title={fieldProps.label}
-          value={clampDate(value ?? format(new Date(), 'yyyy-MM-dd'), minDate, maxDate)}
+          value={clampDate(value ?? getToday(), minDate, maxDate)}
           minDate={minDate}
           maxDate={maxDate}
           onConfirm={handleConfirm}

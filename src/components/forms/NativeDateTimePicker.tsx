@@ -1,10 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { formatLocalDate, formatLocalTime, parseLocalDate } from '@/domain/dates';
 import type { LocalDate, LocalTime } from '@/domain/records';
 import { useAppTheme } from '@/theme';
 
@@ -36,14 +35,14 @@ interface NativeOptions {
 function toNativeOptions({ mode, value, minDate, maxDate }: DateTimePickerProps): NativeOptions {
   return {
     mode,
-    value: parseISO(mode === 'date' ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`),
-    minimumDate: minDate ? parseISO(minDate) : undefined,
-    maximumDate: maxDate ? parseISO(`${maxDate}T23:59:59`) : undefined,
+    value: parseLocalDate(mode === 'date' ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`),
+    minimumDate: minDate ? parseLocalDate(minDate) : undefined,
+    maximumDate: maxDate ? parseLocalDate(`${maxDate}T23:59:59`) : undefined,
   };
 }
 
 function formatValue(date: Date, mode: DateTimePickerProps['mode']): LocalDate | LocalTime {
-  return format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+  return mode === 'date' ? formatLocalDate(date) : formatLocalTime(date);
 }
 
 function AndroidPickerDialog(props: DateTimePickerProps): null {
