@@ -28,6 +28,6 @@ export interface StoreVerifier {
    * Returns null if the store has no Pro subscription of this app for `purchase`.
    * Rejects if the store is unavailable or not configured.
    */
-  fetchSubscription(purchase: StorePurchase): Promise<StoreSubscription | null>;
-  acknowledgeSubscription(subscription: StoreSubscription): Promise<void>;
+  fetchSubscription: (purchase: StorePurchase) => Promise<StoreSubscription | null>;
+  acknowledgeSubscription: (subscription: StoreSubscription) => Promise<void>;
 }
