@@ -1,7 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { loadDatabaseUrl } from '../src/config.js';
+import { CONNECTION_TIMEOUT_MS } from '../src/database/client.js';
+import { createConnectionError } from '../src/database/errors.js';
 
-export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/bowlwise';
+const MISSING_DATABASE_ERROR_CODE = '3D000';
 
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
@@ -16,24 +19,43 @@ function getDatabaseIdentifier(databaseUrl: string): string {
 /** Runs `statement` in the maintenance database of the cluster that `databaseUrl` points to. */
 async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
-  await client.connect();
   try {
+    await client.connect();
     await client.query(statement);
+  } catch (cause) {
+    throw createConnectionError(cause);
   } finally {
     await client.end();
   }
 }
 
-export async function createEmptyDatabase(databaseUrl: string): Promise<void> {
+async function createEmptyDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceStatement(
     databaseUrl,
     `create database ${getDatabaseIdentifier(databaseUrl)} template template0 encoding 'UTF8'`,
   );
 }
 
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  try {
+    await client.connect();
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== MISSING_DATABASE_ERROR_CODE) {
+      throw createConnectionError(error);
+    }
+    await createEmptyDatabase(databaseUrl);
+  } finally {
+    await client.end();
+  }
+}
+
 /** Creates a database with a random name in the cluster of DATABASE_URL, and returns its URL. */
 export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
-  const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, `bowlwise_test_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = replaceDatabaseName(
+    loadDatabaseUrl(process.env),
+    `bowlwise_test_${randomBytes(6).toString('hex')}`,
+  );
   if (templateUrl) {
     await runMaintenanceStatement(
       databaseUrl,

@@ -7,9 +7,25 @@ import { HttpError } from './http/HttpError.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import type { Route } from './http/route.js';
 import { createRouter } from './http/router.js';
+import { aiRoutes } from './modules/ai/routes.js';
+import { authRoutes } from './modules/auth/routes.js';
+import { catalogueRoutes } from './modules/catalogue/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { moderationRoutes } from './modules/moderation/routes.js';
+import { productRoutes } from './modules/products/routes.js';
+import { submissionRoutes } from './modules/submissions/routes.js';
+import { userRoutes } from './modules/users/routes.js';
 
-export const routes: Route[] = [...healthRoutes];
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...userRoutes,
+  ...productRoutes,
+  ...catalogueRoutes,
+  ...submissionRoutes,
+  ...moderationRoutes,
+  ...aiRoutes,
+];
 
 export function createApp(dependencies: AppDependencies): Express {
   const app = express();

@@ -6,7 +6,7 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The parameter type of a query that runs both inside and outside a transaction. */
 export type Queryable = Database | Transaction;
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function createDatabase(databaseUrl: string, poolSize: number): Database {
   const pool = new pg.Pool({

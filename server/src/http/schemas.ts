@@ -9,3 +9,9 @@ export const textSchema = z
   .string()
   .trim()
   .refine((text) => !text.includes('\0'), 'Text must not contain U+0000');
+
+export const pageQuerySchema = z.object({
+  offset: z.coerce.number().int().min(0).default(0),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { fakeStoreVerifier } from '../../dev/fakeStoreVerifier.js';
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import type { AppDependencies } from '../../src/dependencies.js';
@@ -30,6 +31,10 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     database,
     logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
     clock: { now: () => new Date() },
+    mailer: { sendSignInCode: () => Promise.resolve() },
+    openDataClient: { fetchProduct: () => Promise.resolve(undefined) },
+    storeVerifier: fakeStoreVerifier,
+    languageModel: undefined,
     ...overrides,
   };
 }

@@ -1,11 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import type { Queryable } from '../../database/client.js';
-import type { AppDependencies } from '../../dependencies.js';
+import type { Database, Queryable } from '../../database/client.js';
+import { cachePreparedQuery } from '../../database/preparedQuery.js';
+import { DAY_MS } from '../../durations.js';
 import { users, type User } from '../users/tables.js';
 import { sessions } from './tables.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** A session expires after this long without use. */
 const SESSION_TTL_MS = 365 * DAY_MS;
 const SESSION_RENEWAL_INTERVAL_MS = DAY_MS;
@@ -34,29 +34,25 @@ export async function deleteSession(database: Queryable, tokenHash: string): Pro
   await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
-type SessionResolver = (token: string) => Promise<SessionUser | undefined>;
-
-/** Returns a function that finds the user of an unexpired session and renews the session. */
-export function createSessionResolver({ database, clock }: AppDependencies): SessionResolver {
-  // Prepared, because it runs for every request.
-  const sessionQuery = database
+const getSessionQuery = cachePreparedQuery((database) =>
+  database
     .select({ id: users.id, role: users.role, expiresAt: sessions.expiresAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .prepare('find_session'),
+);
 
-  return async (token) => {
-    const tokenHash = hashToken(token);
-    const now = clock.now();
-    const [session] = await sessionQuery.execute({ tokenHash });
-    if (!session || session.expiresAt <= now) {
-      return undefined;
-    }
-    const expiresAt = computeExpiry(now);
-    if (expiresAt.getTime() - session.expiresAt.getTime() > SESSION_RENEWAL_INTERVAL_MS) {
-      await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
-    }
-    return { id: session.id, role: session.role, tokenHash };
-  };
+/** Returns the user of an unexpired session, and renews the session. */
+export async function resolveSession(database: Database, token: string, now: Date): Promise<SessionUser | undefined> {
+  const tokenHash = hashToken(token);
+  const [session] = await getSessionQuery(database).execute({ tokenHash });
+  if (!session || session.expiresAt <= now) {
+    return undefined;
+  }
+  const expiresAt = computeExpiry(now);
+  if (expiresAt.getTime() - session.expiresAt.getTime() > SESSION_RENEWAL_INTERVAL_MS) {
+    await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
+  }
+  return { id: session.id, role: session.role, tokenHash };
 }

@@ -1,0 +1,21 @@
+import type { Database } from '../src/database/client.js';
+import { DAY_MS } from '../src/durations.js';
+import { users } from '../src/modules/users/tables.js';
+
+export const TEST_USERS: (typeof users.$inferInsert)[] = [
+  { email: 'new@bowlwise.test', displayName: 'Robin' },
+  {
+    email: 'pro@bowlwise.test',
+    displayName: 'Anna',
+    phoneNumber: '+44 7700 900123',
+    introSeen: true,
+    isPro: true,
+    proExpiresAt: new Date(Date.now() + 365 * DAY_MS),
+  },
+  { email: 'moderator@bowlwise.test', displayName: 'Morgan', introSeen: true, role: 'moderator' },
+];
+
+/** Creates the test logins that do not exist, so that changes to them survive a restart. */
+export async function seedUsers(database: Database): Promise<void> {
+  await database.insert(users).values(TEST_USERS).onConflictDoNothing();
+}

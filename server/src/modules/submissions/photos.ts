@@ -1,0 +1,50 @@
+import { and, eq } from 'drizzle-orm';
+import { fileTypeFromBuffer } from 'file-type';
+import type { Database } from '../../database/client.js';
+import { HttpError } from '../../http/HttpError.js';
+import type { Download } from '../../http/route.js';
+import type { SessionUser } from '../auth/sessions.js';
+import { submissionPhotos, submissions } from './tables.js';
+
+const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'];
+
+/** Replaces the photo of a pending submission. A decided one keeps the photo that the moderator saw. */
+export async function savePhoto(
+  database: Database,
+  userId: string,
+  submissionId: string,
+  content: Buffer,
+): Promise<void> {
+  const contentType = (await fileTypeFromBuffer(content))?.mime;
+  if (!contentType || !PHOTO_CONTENT_TYPES.includes(contentType)) {
+    throw new HttpError(415, 'unsupported_media_type', 'The content is neither JPEG nor PNG');
+  }
+
+  await database.transaction(async (transaction) => {
+    const [submission] = await transaction
+      .select({ status: submissions.status })
+      .from(submissions)
+      .where(and(eq(submissions.id, submissionId), eq(submissions.submittedBy, userId)))
+      .for('update');
+    if (!submission) {
+      throw new HttpError(404, 'submission_not_found', `User ${userId} has no submission ${submissionId}`);
+    }
+    if (submission.status === 'pending') {
+      await transaction.delete(submissionPhotos).where(eq(submissionPhotos.submissionId, submissionId));
+    }
+    await transaction.insert(submissionPhotos).values({ submissionId, contentType, content }).onConflictDoNothing();
+  });
+}
+
+export async function getPhoto(database: Database, user: SessionUser, submissionId: string): Promise<Download> {
+  const isVisible = user.role === 'moderator' ? undefined : eq(submissions.submittedBy, user.id);
+  const [photo] = await database
+    .select({ content: submissionPhotos.content, contentType: submissionPhotos.contentType })
+    .from(submissionPhotos)
+    .innerJoin(submissions, eq(submissions.id, submissionPhotos.submissionId))
+    .where(and(eq(submissions.id, submissionId), isVisible));
+  if (!photo) {
+    throw new HttpError(404, 'photo_not_found', `Submission ${submissionId} has no photo visible to user ${user.id}`);
+  }
+  return photo;
+}
