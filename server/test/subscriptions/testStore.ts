@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
+import { DAY_MS } from '../../src/durations.js';
 import type { StoreSubscription, StoreVerifier } from '../../src/modules/subscriptions/storeVerifier.js';
 import { createTestClock, createTestDependencies } from '../support/app.js';
 
 export const MINUTE_MS = 60 * 1000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Returns an in-memory store, and app dependencies that use it. Mutating a subscription changes it in the store. */
 export function createTestStore() {
@@ -38,7 +38,7 @@ export function createTestStore() {
     return subscription;
   }
 
-  const dependencies = { ...createTestDependencies({ clock }), storeVerifier };
+  const dependencies = createTestDependencies({ clock, storeVerifier });
   return { ...storeVerifier, addSubscription, getTimeAfter, clock, dependencies };
 }
 

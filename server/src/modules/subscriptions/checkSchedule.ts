@@ -1,6 +1,7 @@
+import { DAY_MS } from '../../durations.js';
 import type { StoreSubscription } from './storeVerifier.js';
 
-const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const CHECK_INTERVAL_MS = DAY_MS;
 const RETRY_INTERVAL_MS = 15 * 60 * 1000;
 
 export function computeRetryTime(now: Date): Date {

@@ -3,7 +3,7 @@ import { createAppStoreClient } from './stores/appStoreClient.js';
 import { createGooglePlayClient } from './stores/googlePlayClient.js';
 import type { StoreVerifier } from './storeVerifier.js';
 
-/** Throws if only some of `variableNames` are set, so that the mistake stops the start and not a purchase. */
+/** Throws if only some of `variableNames` are set, so that incomplete credentials fail at startup. */
 function createDisabledClient(config: StoreConfig, variableNames: (keyof StoreConfig)[]): StoreVerifier {
   const missingNames = variableNames.filter((name) => config[name] === undefined);
   const message = `Missing store credentials: ${missingNames.join(', ')}`;

@@ -1,13 +1,13 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/client.js';
+import { cachePreparedQuery } from '../../database/preparedQuery.js';
 import type { AppDependencies } from '../../dependencies.js';
 import { HttpError } from '../../http/HttpError.js';
 import { users, type User } from '../users/tables.js';
 import { claimDueSubscriptions, endSubscription, saveSubscription } from './repository.js';
-import type { StorePurchase, StoreSubscription, StoreVerifier } from './storeVerifier.js';
+import type { StorePurchase, StoreSubscription } from './storeVerifier.js';
 import { subscriptions, type SubscriptionRow } from './tables.js';
 
-type SubscriptionDependencies = AppDependencies & { storeVerifier: StoreVerifier };
 type Entitlement = Pick<User, 'isPro' | 'proExpiresAt'>;
 
 interface EntitlementState {
@@ -18,8 +18,8 @@ interface EntitlementState {
 
 const NO_ENTITLEMENT: Entitlement = { isPro: false, proExpiresAt: null };
 
-async function loadEntitlementState(database: Database, userId: string, now: Date): Promise<EntitlementState> {
-  const rows = await database
+const getEntitlementQuery = cachePreparedQuery((database) =>
+  database
     .select({
       entitlement: { isPro: users.isPro, proExpiresAt: users.proExpiresAt },
       store: subscriptions.store,
@@ -27,7 +27,12 @@ async function loadEntitlementState(database: Database, userId: string, now: Dat
     })
     .from(users)
     .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
-    .where(eq(users.id, userId));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('find_entitlement'),
+);
+
+async function loadEntitlementState(database: Database, userId: string, now: Date): Promise<EntitlementState> {
+  const rows = await getEntitlementQuery(database).execute({ userId });
   return {
     entitlement: rows[0]?.entitlement ?? NO_ENTITLEMENT,
     hasSubscription: rows.some(({ store }) => store !== null),
@@ -55,7 +60,7 @@ async function expireManualGrant(
 
 /** Saves and then acknowledges `subscription`, and returns its owner's id. */
 async function applySubscription(
-  { database, storeVerifier, logger }: SubscriptionDependencies,
+  { database, storeVerifier, logger }: AppDependencies,
   subscription: StoreSubscription,
   userId: string,
   checkedAt: Date,
@@ -70,11 +75,7 @@ async function applySubscription(
   return ownerId;
 }
 
-async function checkSubscription(
-  dependencies: SubscriptionDependencies,
-  row: SubscriptionRow,
-  now: Date,
-): Promise<void> {
+async function checkSubscription(dependencies: AppDependencies, row: SubscriptionRow, now: Date): Promise<void> {
   const { store, purchaseId, userId, activeUntil } = row;
   let subscription: StoreSubscription | null;
   try {
@@ -96,7 +97,7 @@ async function checkSubscription(
  * decides access: `proExpiresAt` can be in the past during a store outage.
  * It can wait for the store and lock the user's row, so call it outside a transaction.
  */
-export async function refreshEntitlement(dependencies: SubscriptionDependencies, userId: string): Promise<Entitlement> {
+export async function refreshEntitlement(dependencies: AppDependencies, userId: string): Promise<Entitlement> {
   const { database, clock } = dependencies;
   const now = clock.now();
   const { entitlement, hasSubscription, isCheckDue } = await loadEntitlementState(database, userId, now);
@@ -113,7 +114,7 @@ export async function refreshEntitlement(dependencies: SubscriptionDependencies,
 
 /** Verifies `purchase` with its store and binds it to one account. An ended purchase is stored and grants nothing. */
 export async function verifyPurchase(
-  dependencies: SubscriptionDependencies,
+  dependencies: AppDependencies,
   userId: string,
   purchase: StorePurchase,
 ): Promise<void> {
