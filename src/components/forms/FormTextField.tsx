@@ -9,5 +9,15 @@ interface FormTextFieldProps extends Omit<TextFieldProps, 'value' | 'onChangeTex
 
 export function FormTextField({ name, ...fieldProps }: FormTextFieldProps): ReactElement {
   const { value, error, setValue, markTouched } = useFormField<string>(name);
-  return <TextField {...fieldProps} value={value} error={error} onChangeText={setValue} onBlur={markTouched} />;
+
+  // An empty field reports its error on submit only, so that moving through a form does not flag it.
+  return (
+    <TextField
+      {...fieldProps}
+      value={value}
+      error={error}
+      onChangeText={setValue}
+      onBlur={value ? markTouched : undefined}
+    />
+  );
 }

@@ -9,7 +9,7 @@ import { Field, type FieldProps } from './Field';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
-// Segments start from an equal share of this much of the track. Long labels take the rest, then wrap to a new row.
+// The segments' minimum widths add up to this share of the track. Long labels take the rest, then wrap to a new row.
 const EQUAL_SHARE_PERCENT = 84;
 const TRACK_PADDING = 3;
 

@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import { useContext, useState, type ElementType, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type BlurEvent, type FocusEvent, type TextInputProps } from 'react-native';
@@ -7,6 +6,7 @@ import { fontFamilies, sizes, spacing, useAppTheme } from '@/theme';
 
 import { Field, type FieldProps } from './Field';
 import { InputFrame } from './InputFrame';
+import { SheetTextInput } from './SheetTextInput';
 import { AppText } from '../AppText';
 import { SheetOpenContext } from '../overlays/SheetOpenContext';
 
@@ -35,8 +35,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input: ElementType = useContext(SheetOpenContext) ? BottomSheetTextInput : TextInput;
+  const Input: ElementType = useContext(SheetOpenContext) ? SheetTextInput : TextInput;
 
   function handleFocus(event: FocusEvent): void {
     setIsFocused(true);

@@ -65,13 +65,16 @@ export function SheetModal({ onClose, isContentDraggable, children }: SheetModal
   });
 
   useEffect(() => {
+    const modal = modalRef.current;
     isOpenRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
       isOpenRef.current = false;
       subscription.remove();
+      // Without this call, a modal that unmounts before its opening animation starts stays in the portal.
+      modal?.dismiss();
     };
   }, []);
 

@@ -64,6 +64,6 @@ export function TabBar({ items }: { items: readonly TabBarItem[] }): ReactElemen
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   // Tabs have no fixed width, so a long label takes space from its neighbours instead of truncating.
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: '19%', alignItems: 'center', gap: 2, paddingTop: spacing.sm },
   icon: { width: 54, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });
