@@ -1,0 +1,87 @@
+import { defineRoute, type Route } from '../../http/route.js';
+import {
+  householdParamsSchema,
+  householdSchema,
+  joinRequestSchema,
+  memberParamsSchema,
+  sharePetRequestSchema,
+} from './schemas.js';
+import {
+  createHousehold,
+  dissolveHousehold,
+  getHousehold,
+  joinHousehold,
+  removeMember,
+  renewInvite,
+  sharePet,
+} from './service.js';
+
+export const householdRoutes: Route[] = [
+  defineRoute({
+    method: 'post',
+    path: '/households',
+    summary: "Create a household, and move the creator's pets into it",
+    response: householdSchema,
+    status: 201,
+    errors: { 403: ['pro_required'], 409: ['already_in_household'] },
+    handler: ({ user }, dependencies) => createHousehold(dependencies, user.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/households/join',
+    summary: "Join a household by its invite code; the joiner's pets stay personal",
+    body: joinRequestSchema,
+    response: householdSchema,
+    errors: {
+      403: ['creator_pro_required'],
+      404: ['invite_not_found'],
+      409: ['already_in_household', 'household_full'],
+      410: ['invite_expired'],
+      429: ['rate_limited'],
+    },
+    handler: ({ body, user }, dependencies) => joinHousehold(dependencies, user.id, body.inviteCode),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/households/{id}',
+    summary: "Get the user's household with its members",
+    params: householdParamsSchema,
+    response: householdSchema,
+    errors: { 404: ['household_not_found'] },
+    handler: ({ params, user }, dependencies) => getHousehold(dependencies, user.id, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/households/{id}',
+    summary: 'Dissolve a household with one member, which makes its pets personal',
+    params: householdParamsSchema,
+    errors: { 403: ['creator_required'], 404: ['household_not_found'], 409: ['household_not_empty'] },
+    handler: ({ params, user }, { database }) => dissolveHousehold(database, user.id, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/households/{id}/invite',
+    summary: 'Replace the invite code with one that is valid for 48 hours',
+    params: householdParamsSchema,
+    response: householdSchema,
+    errors: { 403: ['creator_required', 'pro_required'], 404: ['household_not_found'] },
+    handler: ({ params, user }, dependencies) => renewInvite(dependencies, user.id, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/households/{id}/members/{userId}',
+    summary: 'Leave the household, or remove a member as its creator',
+    params: memberParamsSchema,
+    errors: { 403: ['creator_required'], 404: ['household_not_found', 'member_not_found'], 409: ['sole_member'] },
+    handler: ({ params, user }, dependencies) => removeMember(dependencies, user.id, params.id, params.userId),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/households/{id}/pets',
+    summary: 'Move a personal pet into the household permanently',
+    params: householdParamsSchema,
+    body: sharePetRequestSchema,
+    errors: { 404: ['household_not_found', 'pet_not_found'] },
+    handler: ({ params, body, user }, { database }) => sharePet(database, user.id, params.id, body.petId),
+  }),
+];

@@ -1,0 +1,9 @@
+export const MAX_PET_NAME_LENGTH = 40;
+export const MAX_FINDING_ATTACHMENT_COUNT = 20;
+export const MAX_ADDITIONAL_TIME_COUNT = 11;
+export const MAX_AMOUNT_GRAMS = 10_000;
+export const MIN_WEIGHT_KG = 0.1;
+export const MAX_WEIGHT_KG = 120;
+export const MIN_PLAN_LENGTH_DAYS = 42;
+export const MAX_PLAN_LENGTH_DAYS = 84;
+export const MAX_CHECK_SCORE = 3;

@@ -1,0 +1,49 @@
+import { eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../database/client.js';
+import { HttpError } from '../../http/HttpError.js';
+import { households, type HouseholdRow } from '../households/tables.js';
+import { users, type User } from '../users/tables.js';
+
+/** A transaction that holds the row locks of a user and of that user's household. */
+export interface LockedScope {
+  transaction: Transaction;
+  user: User;
+  household: HouseholdRow | undefined;
+}
+
+/** To prevent deadlocks, a transaction that also locks a household must lock the household first. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
+  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!user) {
+    throw new HttpError(401, 'unauthorized', `User ${userId} was deleted`);
+  }
+  return user;
+}
+
+async function lockHouseholdOfUser(transaction: Transaction, userId: string): Promise<HouseholdRow | undefined> {
+  const householdId = transaction.select({ id: users.householdId }).from(users).where(eq(users.id, userId));
+  const [household] = await transaction
+    .select()
+    .from(households)
+    .where(eq(households.id, householdId))
+    .for('no key update');
+  return household;
+}
+
+/** Runs `operation` in a transaction during which neither the user's records nor the membership can change. */
+export async function runInLockedScope<Result>(
+  database: Database,
+  userId: string,
+  operation: (scope: LockedScope) => Promise<Result>,
+): Promise<Result> {
+  const outcome = await database.transaction(async (transaction) => {
+    const household = await lockHouseholdOfUser(transaction, userId);
+    const user = await lockUser(transaction, userId);
+    // The membership changed between the two locks. Locking the new household now would break the lock order.
+    if (user.householdId !== (household?.id ?? null)) {
+      return undefined;
+    }
+    return { result: await operation({ transaction, user, household }) };
+  });
+  return outcome ? outcome.result : runInLockedScope(database, userId, operation);
+}
