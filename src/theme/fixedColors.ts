@@ -1,3 +1,5 @@
+import { lightColors } from './colors';
+
 // These colours are identical in the light and dark themes.
 
 export const verdictColors = {
@@ -44,21 +46,21 @@ export const speciesColors = {
 /** PDFs and shared images, which are always drawn on white. */
 export const printColors = {
   background: '#FFFFFF',
-  surfaceVariant: '#F3ECDD',
-  text: '#172033',
-  mutedText: '#5E6472',
+  surfaceVariant: lightColors.surfaceVariant,
+  text: lightColors.onSurface,
+  mutedText: lightColors.onSurfaceVariant,
   divider: '#E3E4E7',
-  header: '#172033',
+  header: lightColors.onSurface,
   onHeader: '#FFFFFF',
   headerAccent: '#C4B5FD',
-  primary: '#6B46C1',
-  primaryContainer: '#EDE6FB',
-  success: '#1F6B4F',
-  successContainer: '#DDEBE0',
-  warning: '#8F4700',
-  warningContainer: '#FDE7C8',
-  error: '#A5352E',
-  errorContainer: '#F8DFDA',
-  chartPrimary: '#6B46C1',
-  chartSecondary: '#0E7490',
+  primary: lightColors.primary,
+  primaryContainer: lightColors.primaryContainer,
+  success: lightColors.success,
+  successContainer: lightColors.successContainer,
+  warning: lightColors.warning,
+  warningContainer: lightColors.warningContainer,
+  error: lightColors.error,
+  errorContainer: lightColors.errorContainer,
+  chartPrimary: lightColors.chartPrimary,
+  chartSecondary: lightColors.chartSecondary,
 } as const;
