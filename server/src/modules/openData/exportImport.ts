@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { pipeline, Readable } from 'node:stream';
 import type { ReadableStream } from 'node:stream/web';
 import { createGunzip } from 'node:zlib';
+import split2 from 'split2';
 import type { Database } from '../../database/client.js';
 import { SERVER_VERSION } from '../../version.js';
 import { saveOpenDataProducts } from './cache.js';
@@ -24,7 +24,7 @@ async function openSource(source: URL): Promise<Readable> {
   }
   const response = await fetch(source, { headers: { 'User-Agent': `Bowlwise/${SERVER_VERSION}` } });
   if (!response.ok || !response.body) {
-    throw new Error(`${source.href} answered ${response.status}`);
+    throw new Error(`The server answered ${response.status}`);
   }
   return Readable.fromWeb(response.body as ReadableStream);
 }
@@ -38,19 +38,21 @@ function parseLine(line: string, lineNumber: number): unknown {
 }
 
 async function* readEntries(source: URL): AsyncGenerator<unknown> {
-  const stream = await openSource(source);
-  // pipeline passes an error on to its last stream, where the loop below receives it.
-  const input = source.pathname.toLowerCase().endsWith('.gz') ? pipeline(stream, createGunzip(), () => {}) : stream;
-  let lineNumber = 0;
   try {
-    for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+    const decoders = source.pathname.toLowerCase().endsWith('.gz') ? [createGunzip()] : [];
+    // Unlike node:readline, split2 does not split at U+2028, which a JSON string can hold.
+    const lines = split2((line: string) => line.trim());
+    // pipeline passes an error on to `lines`, so the loop receives it.
+    pipeline([await openSource(source), ...decoders, lines], () => {});
+    let lineNumber = 0;
+    for await (const line of lines as AsyncIterable<string>) {
       lineNumber += 1;
-      if (line.trim()) {
-        yield parseLine(line.trim(), lineNumber);
+      if (line) {
+        yield parseLine(line, lineNumber);
       }
     }
-  } finally {
-    input.destroy();
+  } catch (cause) {
+    throw new Error(`Cannot read ${source.href}: ${(cause as Error).message}`, { cause });
   }
 }
 
