@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+import { closeDatabase, createDatabase } from '../../src/database/client.js';
+import { createLogger } from '../../src/logger.js';
+import { createTestApp } from '../support/app.js';
+import { createAnonymousClient, createSignedInClient } from '../support/clients.js';
+import { databaseUrl } from '../support/database.js';
+
+function createRecordingLogger() {
+  const lines: string[] = [];
+  return { lines, logger: createLogger('debug', { write: (line) => lines.push(line) }) };
+}
+
+async function createClosedDatabase() {
+  const database = createDatabase(databaseUrl, 1);
+  await closeDatabase(database);
+  return database;
+}
+
+describe('GET /health', () => {
+  it('returns 200 without a session', async () => {
+    const client = await createAnonymousClient();
+
+    expect((await client.get('/health').expect(200)).body).toEqual({ status: 'ok' });
+  });
+
+  it('returns 503 when the database is unavailable', async () => {
+    const client = await createAnonymousClient(createTestApp({ database: await createClosedDatabase() }));
+
+    expect((await client.get('/health')).body).toMatchObject({ status: 503, code: 'database_unavailable' });
+  });
+});
+
+describe('errors', () => {
+  it('are RFC 9457 problem details', async () => {
+    const client = await createAnonymousClient();
+
+    const response = await client.get('/unknown').expect(404);
+
+    expect(response.type).toBe('application/problem+json');
+    expect(response.body).toEqual({
+      title: 'Not Found',
+      status: 404,
+      code: 'route_not_found',
+      detail: 'No route matches GET /unknown',
+    });
+  });
+
+  it.each([
+    { name: 'malformed JSON', body: '{"email":', expected: { status: 400, code: 'invalid_request' } },
+    { name: 'a missing body', body: undefined, expected: { status: 400, code: 'invalid_request' } },
+    {
+      name: 'a body over 2 MB',
+      body: JSON.stringify({ email: 'a'.repeat(2 * 1024 * 1024) }),
+      expected: { status: 413, code: 'payload_too_large' },
+    },
+  ])('have code $expected.code for $name', async ({ body, expected }) => {
+    const client = await createAnonymousClient();
+
+    expect((await client.post('/auth/code').type('json').send(body)).body).toMatchObject(expected);
+  });
+
+  it('have status 400 for malformed percent-encoding', async () => {
+    const client = await createSignedInClient();
+
+    expect((await client.get('/products/%E0%A4')).status).toBe(400);
+  });
+
+  it('do not reveal the cause of a 500', async () => {
+    const client = await createSignedInClient({ app: createTestApp({ database: await createClosedDatabase() }) });
+
+    const response = await client.get('/me');
+
+    expect(response.body).toMatchObject({
+      status: 500,
+      code: 'internal_error',
+      detail: 'The request failed with an unexpected error',
+    });
+  });
+});
+
+describe('the log', () => {
+  it('has one line per request', async () => {
+    const { lines, logger } = createRecordingLogger();
+    const client = await createAnonymousClient(createTestApp({ logger }));
+
+    await client.get('/health');
+
+    expect(lines.map((line) => JSON.parse(line))).toMatchObject([{ method: 'GET', path: '/health', status: 200 }]);
+  });
+
+  it('holds no request headers or bodies', async () => {
+    const { lines, logger } = createRecordingLogger();
+    const client = await createAnonymousClient(createTestApp({ logger }));
+
+    await client
+      .post('/auth/verify')
+      .auth('secret-token', { type: 'bearer' })
+      .send({ email: 'secret@bowlwise.test', code: 'secret' });
+
+    expect(lines).toEqual([expect.not.stringContaining('secret')]);
+  });
+
+  it("holds a failed query's cause without its parameters", async () => {
+    const { lines, logger } = createRecordingLogger();
+    const client = await createSignedInClient({
+      app: createTestApp({ logger, database: await createClosedDatabase() }),
+    });
+
+    await client.get('/me');
+
+    expect(lines[0]).toContain('Cannot use a pool after calling end');
+    expect(lines[0]).not.toContain('params');
+  });
+});
