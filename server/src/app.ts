@@ -7,19 +7,29 @@ import { HttpError } from './http/HttpError.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import type { Route } from './http/route.js';
 import { createRouter } from './http/router.js';
+import { accountDeletionRoutes } from './modules/accountDeletion/routes.js';
 import { aiRoutes } from './modules/ai/routes.js';
+import { attachmentRoutes } from './modules/attachments/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { catalogueRoutes } from './modules/catalogue/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { householdRoutes } from './modules/households/routes.js';
 import { moderationRoutes } from './modules/moderation/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { submissionRoutes } from './modules/submissions/routes.js';
+import { subscriptionRoutes } from './modules/subscriptions/routes.js';
+import { syncRoutes } from './modules/sync/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...accountDeletionRoutes,
+  ...subscriptionRoutes,
+  ...syncRoutes,
+  ...attachmentRoutes,
+  ...householdRoutes,
   ...productRoutes,
   ...catalogueRoutes,
   ...submissionRoutes,
