@@ -1,0 +1,108 @@
+import { findOwners } from './parts';
+import { resolveOrigin, resolveVagueTerm, specifiesVagueTerm } from './phrases';
+import { isNutrient } from './sections';
+import { containsRole, isGroupWord, isSubstance, PROSE_ROLES } from './terms';
+import type { Ingredient, Mention, Segment, Term } from './types';
+import type { AllergenId } from '../vocabulary/catalogue';
+import { foldPhrase } from '../vocabulary/spelling';
+import { VAGUE_TERM_IDS_BY_GROUP, VAGUE_TERMS } from '../vocabulary/vagueTerms';
+import type { VagueTermId } from '../vocabulary/vagueTerms';
+
+interface Context {
+  segment: Segment;
+  ownersByTerm: Map<Term, Term>;
+  isHealthClaim: boolean;
+}
+
+/** In prose these describe the food ("low in fat") and name no ingredient. */
+const PROSE_NOUN_IDS: VagueTermId[] = ['fat', 'oil', 'tissue'];
+/** In a health claim these are the pet's own: "for a healthy heart". */
+const HEALTH_CLAIM_NOUN_IDS: VagueTermId[] = ['organ', 'tissue', 'fat'];
+
+function getNamedAllergenId({ meaning }: Term): AllergenId | undefined {
+  if (meaning.role === 'otherFish') return 'fish';
+  if (meaning.role === 'otherShellfish') return 'shellfish';
+  return meaning.role === 'allergen' ? meaning.id : undefined;
+}
+
+function isIngredientUse(id: VagueTermId, term: Term, { segment, isHealthClaim }: Context): boolean {
+  if (VAGUE_TERMS[id].isGeneric) {
+    const isEntry = segment.section === 'list' && segment.depth === 0 && !containsRole(segment, ['prose', 'with']);
+    return isEntry && !segment.terms.some((other) => other !== term && isSubstance(other));
+  }
+  if (segment.section === 'analysis') return !isNutrient(term);
+  if (isHealthClaim && HEALTH_CLAIM_NOUN_IDS.includes(id)) return false;
+  return !(segment.section === 'prose' && PROSE_NOUN_IDS.includes(id) && containsRole(segment, PROSE_ROLES));
+}
+
+function findVagueTermIds(term: Term, index: number, context: Context): VagueTermId[] {
+  const { meaning } = term;
+  const { terms, section } = context.segment;
+  if (meaning.role === 'animalOrigin' || meaning.role === 'plantOrigin') {
+    return section === 'list' ? resolveOrigin(terms, index, meaning.role) : [];
+  }
+  if (meaning.role !== 'allergen' && meaning.role !== 'vague') return [];
+  const ownId = meaning.role === 'vague' ? meaning.id : VAGUE_TERM_IDS_BY_GROUP[meaning.id];
+  if (!ownId) return [];
+  const owner = context.ownersByTerm.get(term);
+  const belongsToOwner = (id: VagueTermId): boolean =>
+    owner !== undefined &&
+    VAGUE_TERMS[id].isPart === true &&
+    specifiesVagueTerm(owner, id) &&
+    !(isGroupWord(owner) && isGroupWord(term));
+  return resolveVagueTerm(terms, index, ownId).filter(
+    (id) => !belongsToOwner(id) && isIngredientUse(id, term, context),
+  );
+}
+
+function selectCause(term: Term, plainCause: Mention['cause']): Mention['cause'] {
+  if (term.isTrace) return 'trace';
+  return term.guess?.kind === 'misspelling' ? 'misspelling' : plainCause;
+}
+
+function findMentions(context: Context): Mention[] {
+  const mentions: Mention[] = [];
+  context.segment.terms.forEach((term, index) => {
+    if (term.isNegated || (term.guess?.isWeak && context.segment.section !== 'list')) return;
+    const namedId = getNamedAllergenId(term);
+    if (namedId) mentions.push({ cause: selectCause(term, 'named'), allergenIds: [namedId] });
+    for (const vagueTermId of findVagueTermIds(term, index, context)) {
+      const allergenIds = VAGUE_TERMS[vagueTermId].mayContain;
+      mentions.push({ cause: selectCause(term, 'vagueTerm'), allergenIds, vagueTermId, groupId: namedId });
+    }
+  });
+  return mentions;
+}
+
+function buildSearchText({ start, end, terms }: Segment, text: string): string {
+  const pieces: string[] = [];
+  let offset = start;
+  for (const term of terms.filter(({ isNegated }) => isNegated)) {
+    pieces.push(text.slice(offset, term.start));
+    offset = term.end;
+  }
+  return ` ${foldPhrase([...pieces, text.slice(offset, end)].join(' '))} `;
+}
+
+/** Finds the allergens that each segment names or may contain. */
+export function classifySegments(segments: Segment[], text: string): Ingredient[] {
+  const ownersByTerm = findOwners(segments, text);
+  let isInHealthSentence = false;
+  return segments.map((segment) => {
+    const hasHealthWord = containsRole(segment, ['healthClaim']);
+    if (segment.section !== 'prose' || segment.delimiter === 'sentenceEnd') isInHealthSentence = false;
+    if (segment.section === 'prose' && hasHealthWord) isInHealthSentence = true;
+    return {
+      ...segment,
+      mentions: findMentions({
+        segment,
+        ownersByTerm,
+        isHealthClaim: isInHealthSentence || (hasHealthWord && segment.depth > 0),
+      }),
+      searchText: buildSearchText(segment, text),
+      isTrace:
+        segment.terms.some((term) => term.isTrace) && segment.terms.every((term) => term.isTrace || !isSubstance(term)),
+      isHydrolysed: segment.terms.some(({ meaning }) => meaning.id === 'hydrolysate'),
+    };
+  });
+}

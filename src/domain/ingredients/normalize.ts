@@ -1,0 +1,54 @@
+import type * as EntityDecoder from 'entities/decode';
+
+import { LETTERS } from '../vocabulary/spelling';
+
+const ENTITY_PATTERN = /&#?\w{2,32};/;
+const BLOCK_TAG_PATTERN = /<\/?(?:br|p|div|li|ul|ol|tr|h[1-6])(?:\s[^<>]{0,200})?\/?>/gi;
+// Tags are listed by name, because "<chicken>" and "<1% egg, >4% beef" are not markup.
+const INLINE_TAG_PATTERN =
+  /<\/?(?:a|b|i|u|em|strong|span|font|small|sup|sub|mark|table|tbody|td|th)(?:\s[^<>=]{1,40}=[^<>]{0,200})?>/gi;
+const INVISIBLE_CHARACTER_PATTERN = /\u00ad\n?|[_\u200b-\u200d\u2060\ufeff]/g;
+const LINE_BREAK_PATTERN = /\r\n?|[\u2028\u2029]/g;
+const SPACE_PATTERN = /[^\S\n]{2,}|[^\S\n ]/g;
+const PADDED_LINE_BREAK_PATTERN = / \n ?|\n /g;
+// Before a conjunction the hyphen stands for an omitted word part: "Hühner- und Putenleber".
+const WRAPPED_WORD_PATTERN = new RegExp(`([${LETTERS}])[-\\u2010\\u2011]\\n(?!(?:und|oder) )(?=[${LETTERS}])`, 'g');
+const WRAP_PATTERN = /([^.\n])\n+/g;
+
+/** A comma that is not a decimal comma, or a semicolon. */
+export const SEPARATOR_PATTERN = /;|,(?!\d)|\D,/;
+
+/** The decoder unpacks its table when it loads, and few labels have an entity, so it loads on first use. */
+function decodeEntities(text: string): string {
+  if (!ENTITY_PATTERN.test(text)) return text;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { decodeHTML } = require('entities/decode') as typeof EntityDecoder;
+  return decodeHTML(text);
+}
+
+/** Removes markup, and rejoins words that are hyphenated across a line break. */
+export function normalizeText(rawText: string): string {
+  return decodeEntities(rawText)
+    .replace(LINE_BREAK_PATTERN, '\n')
+    .replace(BLOCK_TAG_PATTERN, '\n')
+    .replace(INLINE_TAG_PATTERN, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(SPACE_PATTERN, ' ')
+    .replace(PADDED_LINE_BREAK_PATTERN, '\n')
+    .replace(WRAPPED_WORD_PATTERN, '$1')
+    .trim();
+}
+
+/**
+ * Turns the lines or blocks of text recognition into running text for the owner to correct.
+ * Breaks are kept after a sentence, and in a list without commas, where they are the only separators.
+ */
+export function joinRecognizedText(blocks: readonly string[]): string {
+  const text = normalizeText(
+    blocks
+      .map((block) => block.trim())
+      .filter((block) => block !== '')
+      .join('\n'),
+  );
+  return SEPARATOR_PATTERN.test(text) ? text.replace(WRAP_PATTERN, '$1 ') : text;
+}

@@ -1,0 +1,24 @@
+import { markClaims } from './claims';
+import { classifySegments } from './classify';
+import { isolateHeadings } from './headings';
+import { assessLists } from './lists';
+import { matchTerms } from './match';
+import { normalizeText } from './normalize';
+import { assignSections } from './sections';
+import { splitSegments } from './split';
+import type { Label } from './types';
+
+/** Reads a label's text in four steps: normalize, split, match and classify. */
+export function parseLabel(rawText: string): Label {
+  const text = normalizeText(rawText);
+
+  const punctuatedSegments = splitSegments(text);
+  matchTerms(punctuatedSegments);
+  const segments = isolateHeadings(punctuatedSegments);
+
+  markClaims(segments, text);
+  assignSections(segments);
+  const ingredients = classifySegments(segments, text);
+
+  return { text, ingredients, ...assessLists(ingredients, text) };
+}

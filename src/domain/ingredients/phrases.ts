@@ -1,0 +1,114 @@
+import {
+  CONJUNCTION_ROLES,
+  getSourceFamily,
+  hasRole,
+  isGroupWord,
+  isSource,
+  isSubstance,
+  isUnknown,
+  isVagueTerm,
+  ORIGIN_ROLES,
+  PROSE_ROLES,
+} from './terms';
+import type { Role } from './terms';
+import type { Term } from './types';
+import { VAGUE_TERMS } from '../vocabulary/vagueTerms';
+import type { VagueTermId } from '../vocabulary/vagueTerms';
+
+export const BODY_PART_IDS: VagueTermId[] = ['meat', 'organ', 'tissue'];
+
+const MAX_PHRASE_RADIUS = 6;
+/** Every other role ends a phrase: a conjunction, "with", a percentage, a negation. */
+const PHRASE_ROLES: Role[] = ['vague', 'descriptor', 'qualifier', 'abbreviation', 'of', 'unknown', ...ORIGIN_ROLES];
+
+/** The terms on one side of a vague term, the nearest first, up to the first source or the phrase's end. */
+interface PhraseSide {
+  modifiers: Term[];
+  source: Term | undefined;
+}
+
+function readPhraseSide(terms: Term[], index: number, step: 1 | -1): PhraseSide {
+  const modifiers: Term[] = [];
+  let position = index + step;
+  for (; modifiers.length < MAX_PHRASE_RADIUS && hasRole(terms[position], PHRASE_ROLES); position += step) {
+    modifiers.push(terms[position] as Term);
+  }
+  const source = terms[position];
+  if (!source || !isSource(source) || source.guess?.isWeak) return { modifiers, source: undefined };
+
+  // Where a comma is lost, the source has a part of its own: "liver chicken fat", "graisse de poulet foie".
+  const hasOwnPart =
+    step === 1
+      ? terms[position + 1]?.meaning.role === 'vague'
+      : hasRole(terms[position - 1], ['of']) && terms[position - 2]?.meaning.role === 'vague';
+  const term = terms[index] as Term;
+  const isLinked =
+    source.start === term.start ||
+    term.meaning.role === 'allergen' ||
+    term.meaning.id === 'hydrolysate' ||
+    modifiers.some((modifier) => step === 1 && hasRole(modifier, ['of']));
+  return { modifiers, source: hasOwnPart && !isLinked ? undefined : source };
+}
+
+/** Whether `term`, a source or a narrower vague term, says what the vague term `id` is made of. */
+export function specifiesVagueTerm(term: Term, id: VagueTermId): boolean {
+  const { specifiedBy, narrowedBy = [] } = VAGUE_TERMS[id];
+  const family = getSourceFamily(term);
+  return family ? specifiedBy.includes(family) : isVagueTerm(term, narrowedBy) && !term.isNegated;
+}
+
+/** A conjunction joins two parts of one animal: "lamb meat and bone meal", "cœur et foie de porc". */
+function sharesSource(terms: Term[], index: number): boolean {
+  const isLandAnimal = (term: Term | undefined): boolean =>
+    term !== undefined && ['mammal', 'poultry'].includes(getSourceFamily(term) ?? '');
+  if (hasRole(terms[index + 1], CONJUNCTION_ROLES) && isVagueTerm(terms[index + 2], BODY_PART_IDS)) {
+    const { modifiers, source } = readPhraseSide(terms, index + 2, 1);
+    if (isLandAnimal(source) && modifiers.some((modifier) => hasRole(modifier, ['of']))) return true;
+  }
+  const [source, part, conjunction] = [terms[index - 3], terms[index - 2], terms[index - 1]];
+  const isOwnWord = source?.start !== part?.start;
+  return (
+    !isVagueTerm(terms[index], ['meat']) &&
+    hasRole(conjunction, CONJUNCTION_ROLES) &&
+    isVagueTerm(part, BODY_PART_IDS) &&
+    isOwnWord &&
+    isLandAnimal(source)
+  );
+}
+
+/** Returns what the vague term `id` at `terms[index]` stands for in its phrase: nothing if a source makes it specific. */
+export function resolveVagueTerm(terms: Term[], index: number, id: VagueTermId): VagueTermId[] {
+  const term = terms[index] as Term;
+  const sides = [readPhraseSide(terms, index, -1), readPhraseSide(terms, index, 1)];
+  const modifiers = sides.flatMap((side) => side.modifiers);
+  const { byOrigin } = VAGUE_TERMS[id];
+  const originIds = modifiers.flatMap(({ meaning: { role } }) =>
+    role === 'animalOrigin' || role === 'plantOrigin' ? (byOrigin?.[role] ?? []) : [],
+  );
+
+  if (originIds.length > 0) {
+    // "animal fat" is complete in itself, so only an explicit link adds a source: "grasa animal de pollo".
+    const linkedSource = sides[1]?.modifiers.at(-1)?.meaning.role === 'of' ? sides[1].source : undefined;
+    return originIds.filter((originId) => !linkedSource || !specifiesVagueTerm(linkedSource, originId));
+  }
+  // A group word does not specify another: "fish fish meal", "cereal gluten".
+  const sources = sides.flatMap(({ source }) => (source && !(isGroupWord(term) && isGroupWord(source)) ? source : []));
+  if ([...sources, ...modifiers].some((other) => specifiesVagueTerm(other, id))) return [];
+  return BODY_PART_IDS.includes(id) && sharesSource(terms, index) ? [] : [id];
+}
+
+/** Returns what an origin stands for whose own phrase has no substance: "animal and vegetable fats", "vegetable". */
+export function resolveOrigin(terms: Term[], index: number, role: 'animalOrigin' | 'plantOrigin'): VagueTermId[] {
+  const [left, right] = [readPhraseSide(terms, index, -1), readPhraseSide(terms, index, 1)];
+  const phrase = terms.slice(Math.max(0, index - left.modifiers.length - 1), index + right.modifiers.length + 2);
+  if (phrase.some((term) => isSubstance(term) || hasRole(term, PROSE_ROLES))) return [];
+
+  const nearbyTerms = terms.slice(Math.max(0, index - MAX_PHRASE_RADIUS), index + MAX_PHRASE_RADIUS);
+  const hasOtherOrigin = nearbyTerms.some((term) => hasRole(term, ORIGIN_ROLES) && term.meaning.role !== role);
+  const sharedIds = nearbyTerms.flatMap(({ meaning }) =>
+    meaning.role === 'vague' ? (VAGUE_TERMS[meaning.id].byOrigin?.[role] ?? []) : [],
+  );
+  if (hasOtherOrigin && sharedIds.length > 0) return sharedIds;
+  if (role === 'animalOrigin') return ['animalDerivatives'];
+  return phrase.some(isUnknown) ? ['vegetableDerivatives'] : ['vegetables'];
+}

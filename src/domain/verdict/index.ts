@@ -1,0 +1,10 @@
+export { joinRecognizedText } from '../ingredients/normalize';
+export type { TextRange } from '../ingredients/types';
+export type { ToxinId } from '../vocabulary/types';
+export { analyzeFood, listCautions } from './analysis';
+export { ENGINE_VERSION } from './engineVersion';
+export { findLostTerms } from './lostTerms';
+export { computeQualityScore, getQualityLabel } from './qualityScore';
+export { computeSummaryColor, summarizeFood } from './summary';
+export type * from './types';
+export { computeVerdict } from './verdict';

@@ -1,0 +1,108 @@
+import type {
+  AnalyzedIngredient,
+  FoodAnalysis,
+  Hit,
+  HitCause,
+  UnknownReason,
+  Verdict,
+  VerdictAllergy,
+  VerdictColor,
+} from './types';
+import { getAllergen } from '../allergens';
+import type { Allergen } from '../allergens';
+import type { Mention } from '../ingredients/types';
+import { foldPhrase } from '../vocabulary/spelling';
+
+function createHit(
+  ingredient: AnalyzedIngredient,
+  allergy: VerdictAllergy,
+  listedCause: HitCause,
+  mentions: Mention[],
+): Hit {
+  const cause = ingredient.location.source === 'productName' ? 'productName' : listedCause;
+  const vagueMentions = cause === 'vagueTerm' ? ingredient.mentions.filter((mention) => mention.cause === cause) : [];
+  return {
+    ...ingredient.location,
+    allergy,
+    kind: cause === 'named' || cause === 'freeText' ? 'match' : 'possible',
+    cause,
+    coveredAllergenIds: [...new Set(vagueMentions.flatMap(({ allergenIds }) => allergenIds))],
+    isFlavoring: cause === 'vagueTerm' && mentions.every(({ vagueTermId }) => vagueTermId === 'flavouring'),
+    isHydrolyzed: ingredient.isHydrolysed,
+  };
+}
+
+function findCatalogueHits({ ingredients }: FoodAnalysis, allergy: VerdictAllergy, allergen: Allergen): Hit[] {
+  const coveredIds = new Set([allergen.id, ...allergen.memberIds]);
+  const hits: Hit[] = [];
+  for (const ingredient of ingredients) {
+    const mentions = ingredient.mentions.filter(({ allergenIds }) => allergenIds.some((id) => coveredIds.has(id)));
+    const decisiveMention = mentions.find(({ cause }) => cause === 'named') ?? mentions[0];
+    if (decisiveMention) hits.push(createHit(ingredient, allergy, decisiveMention.cause, mentions));
+  }
+  return hits;
+}
+
+function findFreeTextHits({ ingredients }: FoodAnalysis, allergy: VerdictAllergy, phrase: string): Hit[] {
+  return ingredients
+    .filter(({ searchText }) => searchText.includes(` ${phrase} `))
+    .map((ingredient) => createHit(ingredient, allergy, ingredient.isTrace ? 'trace' : 'freeText', []));
+}
+
+/** Returns null if `allergy` cannot be checked: its id is not in the catalogue, or its free text has no word. */
+function findHits(analysis: FoodAnalysis, allergy: VerdictAllergy): Hit[] | null {
+  if (allergy.allergenId) {
+    const allergen = getAllergen(allergy.allergenId);
+    return allergen ? findCatalogueHits(analysis, allergy, allergen) : null;
+  }
+  const phrase = foldPhrase(allergy.freeText ?? '');
+  return phrase === '' ? null : findFreeTextHits(analysis, allergy, phrase);
+}
+
+function isMatch(hit: Hit): boolean {
+  return hit.kind === 'match';
+}
+
+/** Keeps one allergy's hits in the displayed text, and one from another text if that is more severe than all of them. */
+function removeRedundantHits(hits: Hit[]): Hit[] {
+  const severestHit = hits.find(isMatch) ?? hits[0];
+  return hits.filter((hit) => hit.source === 'displayText' || hit === severestHit);
+}
+
+function compareHits(first: Hit, second: Hit): number {
+  const getOffset = (hit: Hit): number => hit.range?.start ?? Number.MAX_SAFE_INTEGER;
+  return Number(isMatch(second)) - Number(isMatch(first)) || getOffset(first) - getOffset(second);
+}
+
+export function selectColor(facts: {
+  hasMatch: boolean;
+  hasPossibleHit: boolean;
+  isUnderstood: boolean;
+}): VerdictColor {
+  if (facts.hasMatch) return 'red';
+  if (facts.hasPossibleHit) return 'orange';
+  return facts.isUnderstood ? 'green' : 'unknown';
+}
+
+/** Suspected and confirmed allergies count alike. Without allergies, an understood list is green. */
+export function computeVerdict(analysis: FoodAnalysis, allergies: readonly VerdictAllergy[]): Verdict {
+  const hitsByAllergy = allergies.map((allergy) => findHits(analysis, allergy));
+  const hits = hitsByAllergy.flatMap((allergyHits) => removeRedundantHits(allergyHits ?? [])).sort(compareHits);
+  const matches = hits.filter(isMatch);
+  const unknownReason: UnknownReason | null =
+    analysis.unknownReason ?? (hitsByAllergy.includes(null) ? 'unknownAllergen' : null);
+  const color = selectColor({
+    hasMatch: matches.length > 0,
+    hasPossibleHit: hits.length > 0,
+    isUnderstood: unknownReason === null,
+  });
+
+  return {
+    color,
+    unknownReason: color === 'unknown' ? unknownReason : null,
+    hits,
+    isFlavoringOnly: color === 'orange' && hits.every((hit) => hit.isFlavoring),
+    isHydrolyzedOnly: color === 'red' && matches.every((hit) => hit.isHydrolyzed),
+    hasHydrolyzedMatch: matches.some((hit) => hit.isHydrolyzed),
+  };
+}

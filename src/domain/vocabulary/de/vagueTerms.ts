@@ -1,0 +1,38 @@
+import type { VagueTermSynonyms } from '../types';
+
+export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
+  poultry: 'Feder, Flügel, Vogel',
+  game: 'Wild, Wildbret',
+  meat: 'Fleisch, Wurst, Würstchen, Hack, Gulasch',
+  organ: `
+    Leber, Herz, Niere, Lunge, Milz, Pansen, Magen, Blättermagen, Kutteln, Innerei, Organ, Blut, Plasma, Hämoglobin,
+    Knochen, Knorpel, Luftröhre, Schlund, Kehlkopf, Strosse, Zunge, Hals, Karkasse, Sehne, Ohr, Euter, Darm, Ziemer,
+    Huf, Fuß, Brust, Schenkel, Keule, Muskel, Rippe, Schwanz, Schwarte, Zwerchfell, Nase, Lefze, Rücken`,
+  tissue: 'Haut, Filet, Kopf, Mark',
+  animalDerivatives: `
+    Fleisch und tierische Nebenerzeugnisse, Fleisch und tierische Nebenprodukte, Griebe, Tiermehl,
+    Schlachtnebenprodukt, Schlachtnebenerzeugnis, Schlachtnebenerzeugnisse, Schlachtabfall`,
+  animalFat: 'Tierfett, Talg, Schmalz',
+  broth: 'Brühe, Fond, Sud, Bouillon, Kochsud',
+  gelatine: 'Gelatine, Kollagen, Collagen',
+  animalProtein: 'Tierprotein, Tiereiweiß, Digest',
+  hydrolysate: 'Hydrolysat, hydrolysiert, hydrolisiert, Autolysat',
+  flavouring: 'Aroma, Aromen, Geschmack, aromatisiert, Lockstoff',
+  oilsAndFats: 'Öle und Fette, Fette und Öle',
+  fat: 'Fett',
+  oil: 'Öl, Öle',
+  seafood: 'Meeresfrüchte, Meerestier',
+  fish: 'Rogen, Lebertran, Tran',
+  flour: 'Mehl, Kleie, Grieß, Malz, Schrot, Keim',
+  cereals: 'Nudel, Teigware',
+  starch: 'Stärke',
+  vegetables: 'Gemüse, Hülsenfrucht, Leguminose',
+  vegetableDerivatives: 'Ölsaat, Ölkuchen, Presskuchen',
+  bakery: 'Bäckerei, Backware, Semmelbrösel, Paniermehl, Brot, Keks, Zwieback',
+  lecithin: 'Lecithin, Lezithin',
+  fruit: 'Frucht, Obst, Beere, Fruchtfleisch, Wildbeere, Wildfrucht',
+  seeds: 'Samen, Saat, Sämerei',
+  protein: 'Protein, Eiweiß',
+  fibre: 'Faser, Ballaststoff',
+  derivatives: 'Nebenerzeugnis, Nebenerzeugnisse, Nebenprodukt, Erzeugnis, Erzeugnisse, Produkt, Derivat',
+};

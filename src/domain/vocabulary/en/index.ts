@@ -1,0 +1,19 @@
+import type { Vocabulary } from '../types';
+import { ALLERGEN_SYNONYMS } from './allergens';
+import { GRAMMAR_WORDS } from './grammar';
+import { INGREDIENT_WORDS, TOXIN_SYNONYMS } from './ingredients';
+import { VAGUE_TERM_SYNONYMS } from './vagueTerms';
+
+export const ENGLISH: Vocabulary = {
+  language: 'en',
+  inflections: [
+    ['s', ''],
+    ['es', ''],
+    ['ies', 'y'],
+  ],
+  hasCompounds: true,
+  allergens: ALLERGEN_SYNONYMS,
+  vagueTerms: VAGUE_TERM_SYNONYMS,
+  toxins: TOXIN_SYNONYMS,
+  words: { ...INGREDIENT_WORDS, ...GRAMMAR_WORDS },
+};

@@ -1,0 +1,41 @@
+import type { GrammarWords } from '../types';
+
+export const GRAMMAR_WORDS: GrammarWords = {
+  animalOrigin: 'animal',
+  plantOrigin: 'vegetal, planta',
+  constituent: `
+    proteína bruta, proteína cruda, grasa bruta, grasa cruda, aceite y grasa bruto, materia grasa bruta, fibra bruta,
+    fibra cruda, celulosa bruta, contenido de grasa, ceniza, humedad, materia inorgánica`,
+  listHeading: 'composición, ingrediente',
+  additivesHeading: 'aditivo, aditivo nutricional, aditivo tecnológico',
+  analysisHeading: 'componente analítico, constituyente analítico, análisis',
+  trace: 'puede contener, trazas',
+  omission: 'etc',
+  and: 'y, e',
+  or: 'o, u, ni',
+  with: `
+    con, en, al, de los cuales, de las cuales, del cual, de la cual, contiene, incluye, incluido, incluyendo,
+    equivalente`,
+  consistingOf: 'compuesto por, compuesto de',
+  of: 'de, del',
+  negation: 'sin, no contiene, libre de, exento',
+  negationSuffix: '',
+  qualifier: 'añadido, agregado, artificial, químico',
+  healthClaim: `
+    salud, sano, saludable, favorece, ayuda, contribuye, mantener, función, pelo, pelaje, diente, articulación,
+    inmunitario, digestión, crecimiento, fuerte`,
+  prose: `
+    perro, gato, cachorro, gatito, mascota, adulto, alimento, pienso, completo, complementario, equilibrado,
+    delicioso, sabroso, tu, nuestro, es, son, este, esta, ración, servir, conservar, lugar, ver, envase, día, peso,
+    veterinario, fabricado, receta`,
+  abbreviation: 'mín, aprox',
+  unit: 'UI',
+  descriptor: `
+    el, la, los, las, un, una, a, para, por, como, su, otro, varios, al menos, mínimo, fuente, origen, conservado,
+    natural, ecológico, fresco, crudo, seco, desecado, deshidratado, rehidratado, liofilizado, cocido, ahumado,
+    molido, triturado, descascarillado, copo, entero, integral, deshuesado, sin hueso, sin piel, sin espinas, magro,
+    polvo, en polvo, extracto, concentrado, aislado, pulpa, zumo, jugo, cáscara, raíz, hoja, flor, trozo, trocito,
+    croqueta, mezcla, sustancia, materia, procesado, transformado, modificado, refinado, puro, desnatado, rico,
+    cerveza, cervecero, salvaje, corral, calidad, alta, mar, marino, océano, ibérico, blanco, rojo, verde, amarillo,
+    negro, azul, dulce, azucarera, rallado, esencial`,
+};

@@ -1,0 +1,38 @@
+import type { GrammarWords } from '../types';
+
+export const GRAMMAR_WORDS: GrammarWords = {
+  animalOrigin: 'dierlijk',
+  plantOrigin: 'plantaardig, plant',
+  constituent: 'ruw, ruwe as, vocht, vochtgehalte, vetgehalte, anorganische stof',
+  listHeading: 'samenstelling, ingrediënten',
+  additivesHeading: `
+    toevoegingsmiddel, toevoegingen, additieven, nutritionele toevoegingsmiddelen, technologische toevoegingsmiddelen`,
+  analysisHeading: 'analytische bestanddelen, analyse, voedingswaarde',
+  trace: 'sporen',
+  omission: 'enz',
+  and: 'en',
+  or: 'of, noch',
+  with: 'met, in, waarvan, waaronder, bevat, inclusief, gelijk aan, overeenkomend, onder andere',
+  consistingOf: 'bestaande uit',
+  of: 'van, uit',
+  negation: 'zonder, geen, vrij van',
+  negationSuffix: 'vrij',
+  qualifier: 'toegevoegd, toevoeging, kunstmatig, chemisch',
+  healthClaim: `
+    gezond, gezondheid, ondersteunt, ondersteuning, helpt, sterk, vacht, tand, gebit, gewricht, weerstand,
+    spijsvertering, glanzend, groei`,
+  prose: `
+    hond, kat, katten, pup, dier, volwassen, volledig, aanvullend, voeding, diervoeder, heerlijk, lekker, uw, onze,
+    wij, zijn, dit, deze, advies, serveren, bewaren, koel, houdbaar, zie, verpakking, dag, gewicht, dierenarts,
+    geproduceerd, recept`,
+  abbreviation: 'o, ca',
+  unit: 'IE, KVE',
+  descriptor: `
+    de, het, een, als, aan, op, voor, per, ander, divers, minimaal, minstens, bron, oorsprong, geconserveerd,
+    natuurlijk, biologisch, vers, bereid, rauw, gedroogd, droog, gedehydreerd, gedehydrateerd, gevriesdroogd, gekookt,
+    gestoomd, gerookt, gemalen, gepeld, ontsloten, geplet, vlok, vlokken, heel, hele, volkoren, ontbeend, zonder bot,
+    mager, poeder, extract, concentraat, isolaat, pulp, sap, schil, schillen, schaal, schalen, blad, pit, pitten,
+    stukje, brok, brokken, brokje, mengsel, mix, stof, stoffen, gehalte, voer, verwerkt, gemodificeerd, puur, rijk,
+    bier, wilde, scharrel, vrije uitloop, hoogwaardig, zee, oceaan, wit, witte, bruin, rood, rode, groen, geel, gele,
+    zwart, zoet`,
+};

@@ -1,0 +1,35 @@
+import type { IngredientWords, ToxinSynonyms } from '../types';
+
+export const TOXIN_SYNONYMS: ToxinSynonyms = {
+  onion: 'ui, uien, sjalot',
+  garlic: 'knoflook',
+  grape: 'druif, druiven',
+  raisin: 'rozijn, krent',
+  chocolate: 'chocolade, cacao, cacaoboter',
+  xylitol: 'xylitol',
+  macadamia: 'macadamia',
+};
+
+export const INGREDIENT_WORDS: IngredientWords = {
+  otherFish: 'wijting, sprot, spiering, heilbot, baars, brasem, karper, snoek, paling, meerval, steur, lodde, zeetong',
+  otherShellfish: 'kreeft, oester',
+  otherMeat: 'kameel, ezel',
+  plant: `
+    kruid, specerij, plantenextract, rozemarijn, peterselie, tijm, salie, basilicum, marjolein, munt, pepermunt,
+    dille, venkel, anijs, kurkuma, geelwortel, gember, gemberwortel, kaneel, fenegriek, kamille, goudsbloem,
+    paardenbloem, paardebloem, brandnetel, kliswortel, heemstwortel, rozenbottel, meidoorn, jeneverbes, valeriaan,
+    kattenkruid, zoethout, zoethoutwortel, mariadistel, cichorei, cichoreiwortel, chicorei, artisjok, aardpeer,
+    psyllium, bernagie, teunisbloem, saffloer, olijf, palm, hennep, chia, johannesbrood, thee, sinaasappel, citroen,
+    granaatappel, peer, peren, aardbei, framboos, frambozen, braam, bramen, vlierbes, duindoorn, amandel, kool,
+    boerenkool, selderij, pastinaak, prei, gras, yucca`,
+  material: 'water, zout, mineraal, mineralen, minerale, honing, melasse, stroop, azijn, gelei, saus, klei, cellulose',
+  sugar: 'suiker, karamel',
+  additive: `
+    vitamine, sporenelement, spoorelement, antioxidant, conserveermiddel, conserveringsmiddel, kleurstof,
+    kleurstoffen, kleur, geur, emulgator, verdikkingsmiddel, smaakversterker, prebiotica, probiotica, tocoferol,
+    glucosamine, chondroïtine, inuline, oligosacharide, oligosaccharide, fructo, mannan, zuur, zuren, vetzuur,
+    vetzuren, amino, foliumzuur, choline, calcium, natrium, kalium, magnesium, fosfor, zwavel, ijzer, zink, koper,
+    mangaan, jodium, jood, seleen, chloride, sulfaat, carbonaat, fosfaat, tripolyfosfaat, dicalcium, oxide, jodide,
+    jodaat, seleniet, chelaat, citraat, sorbaat, hydraat, monohydraat, pentahydraat, heptahydraat, watervrij, gom,
+    cassia, guar, bentoniet`,
+};
