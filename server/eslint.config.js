@@ -36,6 +36,11 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // These tables have foreign keys to each other, which Drizzle resolves after both modules have loaded.
+    files: ['src/modules/{users,households}/tables.ts'],
+    rules: { 'import-x/no-cycle': 'off' },
+  },
   { files: ['src/**/*.ts'], ignores: ['src/commands/**'], rules: { 'no-console': 'error' } },
   {
     // supertest types every response body as `any`.

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { assertStorageAvailable } from '../../src/modules/storage/quota.js';
 import { createSignedInClient, type SignedInClient } from '../support/clients.js';
+import { database } from '../support/database.js';
 import { decideSubmission, rejectSubmission, submitProduct } from '../support/products.js';
 
 const JPEG = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');
@@ -78,6 +80,23 @@ describe('PUT /submissions/{id}/photo', () => {
     await uploadPhoto(client, submission.id, PNG).expect(204);
 
     expect((await client.get(photoPath)).body).toEqual(JPEG);
+  });
+});
+
+describe('assertStorageAvailable', () => {
+  const remainingByteCount = 1024 ** 3 - JPEG.length;
+
+  async function checkStorageAfterUpload(byteCount: number) {
+    const { client } = await submitWithPhoto(JPEG);
+    return database.transaction((transaction) => assertStorageAvailable(transaction, client.user.id, byteCount));
+  }
+
+  it("allows what the user's photos leave of 1 GB", async () => {
+    await expect(checkStorageAfterUpload(remainingByteCount)).resolves.toBeUndefined();
+  });
+
+  it('refuses one byte more', async () => {
+    await expect(checkStorageAfterUpload(remainingByteCount + 1)).rejects.toMatchObject({ code: 'storage_full' });
   });
 });
 

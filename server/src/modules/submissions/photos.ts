@@ -4,6 +4,8 @@ import type { Database } from '../../database/client.js';
 import { HttpError } from '../../http/HttpError.js';
 import type { Download } from '../../http/route.js';
 import type { SessionUser } from '../auth/sessions.js';
+import { assertStorageAvailable } from '../storage/quota.js';
+import { users } from '../users/tables.js';
 import { submissionPhotos, submissions } from './tables.js';
 
 const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'];
@@ -21,6 +23,7 @@ export async function savePhoto(
   }
 
   await database.transaction(async (transaction) => {
+    await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
     const [submission] = await transaction
       .select({ status: submissions.status })
       .from(submissions)
@@ -32,6 +35,7 @@ export async function savePhoto(
     if (submission.status === 'pending') {
       await transaction.delete(submissionPhotos).where(eq(submissionPhotos.submissionId, submissionId));
     }
+    await assertStorageAvailable(transaction, userId, content.length);
     await transaction.insert(submissionPhotos).values({ submissionId, contentType, content }).onConflictDoNothing();
   });
 }

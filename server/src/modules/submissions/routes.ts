@@ -33,7 +33,7 @@ export const submissionRoutes: Route[] = [
     summary: 'Upload the photo of the ingredient panel (JPEG or PNG, at most 10 MB)',
     params: submissionParamsSchema,
     body: uploadSchema,
-    errors: { 404: ['submission_not_found'], 413: ['storage_quota_exceeded'], 415: ['unsupported_media_type'] },
+    errors: { 404: ['submission_not_found'], 413: ['storage_full'], 415: ['unsupported_media_type'] },
     handler: ({ user, params, body }, { database }) => savePhoto(database, user.id, params.id, body),
   }),
   defineRoute({

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgEnum, pgTable, text, uuid, varchar } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, text, uuid, varchar, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns.js';
+import { households } from '../households/tables.js';
 
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 export const MAX_PHONE_NUMBER_LENGTH = 40;
@@ -16,7 +17,7 @@ export const users = pgTable(
     displayName: varchar({ length: MAX_DISPLAY_NAME_LENGTH }).notNull(),
     phoneNumber: varchar({ length: MAX_PHONE_NUMBER_LENGTH }),
     role: userRole().notNull().default('user'),
-    householdId: uuid(),
+    householdId: uuid().references((): AnyPgColumn => households.id),
     householdJoinedAt: timestamptz(),
     isPro: boolean().notNull().default(false),
     proExpiresAt: timestamptz(),
