@@ -1,5 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
-
 import type {
   BillingService,
   Entitlement,
@@ -108,7 +106,8 @@ export class FakeBilling implements BillingService {
   }
 
   private startSubscription({ offer, accountId }: Order): StorePurchase {
-    const expiresAt = addMonths(new Date(), offer.period === 'yearly' ? 12 : 1);
+    const expiresAt = new Date();
+    expiresAt.setMonth(expiresAt.getMonth() + (offer.period === 'yearly' ? 12 : 1));
     this.subscription ??= { accountId, purchase: createPurchase(accountId, expiresAt), isFinished: false };
     return this.subscription.purchase;
   }
