@@ -68,6 +68,23 @@ describe('importProducts', () => {
     expect(result.productCount).toBe(3);
   });
 
+  it('completes a download whose server closes the connection before the import has caught up', async () => {
+    const { url } = await startHttpServer((request, response) =>
+      response.end(buildExport(1000), () => request.socket.end()),
+    );
+
+    const result = await importProducts(database, new URL(`${url}/products.jsonl`));
+
+    expect(result.productCount).toBe(1000);
+  });
+
+  it('follows a redirect', async () => {
+    const mirror = await startHttpServer((_request, response) => response.send(buildExport(3)));
+    const { url } = await startHttpServer((_request, response) => response.redirect(mirror.url));
+
+    expect((await importProducts(database, new URL(`${url}/products.jsonl`))).productCount).toBe(3);
+  });
+
   it('names the status of a failed download', async () => {
     const { url } = await startHttpServer((_request, response) => response.sendStatus(503));
 

@@ -43,6 +43,12 @@ describe('parseProviderProduct', () => {
     expect(parseFields({ ingredients_text: text })?.ingredientsText).toBe(text);
   });
 
+  it('turns names into one line of plain text', () => {
+    const product = parseFields({ product_name: 'Junior\n  &lt;10kg', brands: 'Meadow &amp; Co,Fish&copy' });
+
+    expect(product).toMatchObject({ name: 'Junior <10kg', brand: 'Meadow & Co, Fish&copy' });
+  });
+
   it('removes U+0000', () => {
     expect(parseFields({ ingredients_text: 'Du\0ck' })?.ingredientsText).toBe('Duck');
   });

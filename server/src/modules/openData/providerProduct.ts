@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities';
 import { z } from 'zod';
 import { normalizeBarcode } from '../products/barcode.js';
 import { convertCountryTags } from './countries.js';
@@ -6,6 +7,7 @@ import type { OpenDataProduct } from './tables.js';
 /** The label languages that the app's verdict reads. */
 const SUPPORTED_LANGUAGES = ['en', 'de', 'fr', 'nl', 'it', 'es'];
 const LANGUAGE_SUFFIX_PATTERN = /^_[a-z]{2}$/;
+const WHITESPACE_PATTERN = /\s+/g;
 const DOG_CATEGORY_PATTERN = /^en:(.+-)?(dog|puppy)-(food|biscuit|treat)s?$/;
 const CAT_CATEGORY_PATTERN = /^en:(.+-)?(cat|kitten)-(food|biscuit|treat)s?$/;
 /** The parent of both species' categories. It does not mean that a food suits both. */
@@ -23,6 +25,11 @@ type ProviderProduct = z.infer<typeof providerProductSchema>;
 
 function readText(value: unknown): string {
   return typeof value === 'string' ? value.replaceAll('\0', '').trim() : '';
+}
+
+/** The provider stores names with HTML entities and line breaks. The app's parser decodes ingredient text itself. */
+function decodeName(name: string): string {
+  return decodeHTMLStrict(name).replace(WHITESPACE_PATTERN, ' ');
 }
 
 /** Returns the distinct non-empty values of `field` and `field_<language>`, those in a supported language first. */
@@ -60,8 +67,8 @@ export function parseProviderProduct(json: unknown): OpenDataProduct | undefined
   return {
     barcode,
     providerCode: product.code,
-    name,
-    brand: brands.join(', '),
+    name: decodeName(name),
+    brand: decodeName(brands.join(', ')),
     species: readSpecies(product.categories_tags ?? []),
     ingredientsText,
     otherIngredientsTexts,
