@@ -21,6 +21,9 @@ import { subscriptionRoutes } from './modules/subscriptions/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 
+/** A smaller response fits into three packets, so compressing it costs more time than it saves. */
+const COMPRESSION_THRESHOLD_BYTES = 4096;
+
 export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
@@ -40,7 +43,10 @@ export const routes: Route[] = [
 export function createApp(dependencies: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
-  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  app.disable('etag');
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } } }));
+  app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
   app.use(createRouter(routes, dependencies));
   app.use((request) => {
     throw new HttpError(404, 'route_not_found', `No route matches ${request.method} ${request.path}`);

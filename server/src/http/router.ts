@@ -31,7 +31,8 @@ function createRouteHandler(route: Route, dependencies: AppDependencies): Reques
       dependencies,
     );
 
-    response.status(getSuccessStatus(route));
+    // A phone's HTTP cache would keep personal data after sign-out.
+    response.status(getSuccessStatus(route)).set('Cache-Control', 'no-store');
     if (route.response === downloadSchema) {
       const { content, contentType } = result as Download;
       response.type(contentType).send(content);

@@ -11,6 +11,12 @@ describe('GET /me', () => {
     expect(accountSchema.strict().parse(response.body)).toMatchObject({ id: client.user.id, isPro: true });
   });
 
+  it('forbids HTTP caching', async () => {
+    const client = await createSignedInClient();
+
+    expect((await client.get('/me')).headers['cache-control']).toBe('no-store');
+  });
+
   it('reports no Pro after its expiry', async () => {
     const client = await createSignedInClient({ isPro: true, proExpiresAt: new Date(Date.now() - 1000) });
 

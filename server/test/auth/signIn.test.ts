@@ -164,9 +164,9 @@ describe('POST /auth/verify', () => {
   });
 
   it.each([
-    { elapsedMs: CODE_TTL_MS - 1, expectedCode: undefined },
-    { elapsedMs: CODE_TTL_MS, expectedCode: 'code_expired' },
-  ])('returns error $expectedCode after $elapsedMs ms', async ({ elapsedMs, expectedCode }) => {
+    { outcome: 'accepts', elapsedMs: CODE_TTL_MS - 1, expectedCode: undefined },
+    { outcome: 'refuses', elapsedMs: CODE_TTL_MS, expectedCode: 'code_expired' },
+  ])('$outcome a code after $elapsedMs ms', async ({ elapsedMs, expectedCode }) => {
     const clock = createTestClock();
     const { requestCode, verifyCode } = await createSignInClient({ clock });
     const code = await requestCode();
@@ -178,20 +178,17 @@ describe('POST /auth/verify', () => {
   });
 
   it.each([
-    { failureCount: 4, expectedCode: undefined },
-    { failureCount: 5, expectedCode: 'too_many_attempts' },
-  ])(
-    'returns error $expectedCode for the correct code after $failureCount failures',
-    async ({ failureCount, expectedCode }) => {
-      const { requestCode, verifyCode } = await createSignInClient();
-      const code = await requestCode();
-      await runConcurrently(failureCount, () => verifyCode(createIncorrectCode(code)));
+    { outcome: 'accepts', failureCount: 4, expectedCode: undefined },
+    { outcome: 'refuses', failureCount: 5, expectedCode: 'too_many_attempts' },
+  ])('$outcome the correct code after $failureCount failures', async ({ failureCount, expectedCode }) => {
+    const { requestCode, verifyCode } = await createSignInClient();
+    const code = await requestCode();
+    await runConcurrently(failureCount, () => verifyCode(createIncorrectCode(code)));
 
-      const response = await verifyCode(code);
+    const response = await verifyCode(code);
 
-      expect(response.body.code).toBe(expectedCode);
-    },
-  );
+    expect(response.body.code).toBe(expectedCode);
+  });
 
   it('compares only five of many concurrent attempts', async () => {
     const { requestCode, verifyCode } = await createSignInClient();
