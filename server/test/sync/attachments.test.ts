@@ -1,0 +1,119 @@
+import { sql } from 'drizzle-orm';
+import { beforeEach, expect, it } from 'vitest';
+import { attachmentContents } from '../../src/modules/attachments/tables.js';
+import type { SyncRecord } from '../../src/modules/records/recordTypes.js';
+import { addMember, createHousehold } from '../households/householdBuilders.js';
+import { createSignedInClient, type SignedInClient } from '../support/clients.js';
+import { database } from '../support/database.js';
+import { buildRecord, buildRecords, buildTombstone } from './recordBuilders.js';
+import {
+  downloadContent,
+  PDF_CONTENT,
+  postSync,
+  pullAllRecords,
+  pushRecords,
+  pushRecordSet,
+  uploadContent,
+} from './syncRequests.js';
+
+const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
+
+let client: SignedInClient;
+let pet: SyncRecord;
+let attachment: SyncRecord;
+
+beforeEach(async () => {
+  client = await createSignedInClient();
+  ({ pet, attachment } = await pushRecordSet(client));
+});
+
+it.each([
+  ['application/pdf', PDF_CONTENT],
+  ['image/jpeg', Buffer.from('ffd8ffe000104a464946000101', 'hex')],
+  [
+    'image/png',
+    Buffer.from('89504e470d0a1a0a0000000d4948445200000001000000010800000000000000000000000049444154', 'hex'),
+  ],
+])('returns %s content with its detected type', async (type, content) => {
+  await uploadContent(client, attachment, content).expect(204);
+
+  expect(await downloadContent(client, attachment)).toMatchObject({ type, body: content });
+});
+
+it("lets a member download a household pet's attachment", async () => {
+  const household = await createHousehold();
+  await uploadContent(household.creator, household.recordSet.attachment);
+
+  const response = await downloadContent(await addMember(household), household.recordSet.attachment);
+
+  expect(response.body).toEqual(PDF_CONTENT);
+});
+
+it('keeps the first content on a repeated upload', async () => {
+  await uploadContent(client, attachment);
+
+  await uploadContent(client, attachment, Buffer.from('%PDF-1.4 other')).expect(204);
+
+  expect((await downloadContent(client, attachment)).body).toEqual(PDF_CONTENT);
+});
+
+it('delivers the record again after its content was uploaded', async () => {
+  const response = await postSync(client);
+
+  await uploadContent(client, attachment);
+
+  expect(await pullAllRecords(client, response)).toEqual([attachment]);
+});
+
+it('lists the pushed attachments that lack content', async () => {
+  const emptyAttachment = buildRecord('attachment', { petId: pet.record.id });
+  await uploadContent(client, attachment);
+
+  const response = await postSync(client, { records: [attachment, emptyAttachment] });
+
+  expect(response.missingContentIds).toEqual([emptyAttachment.record.id]);
+});
+
+it('returns 404 before the content is uploaded', async () => {
+  expect((await downloadContent(client, attachment)).status).toBe(404);
+});
+
+it('returns 415 for content of another type', async () => {
+  expect((await uploadContent(client, attachment, Buffer.from('<html></html>'))).status).toBe(415);
+});
+
+it.each([
+  [MAX_ATTACHMENT_BYTES, 204],
+  [MAX_ATTACHMENT_BYTES + 1, 413],
+])('answers an upload of %i bytes with %i', async (byteCount, expectedStatus) => {
+  const response = await uploadContent(client, attachment, Buffer.concat([PDF_CONTENT], byteCount));
+
+  expect(response.status).toBe(expectedStatus);
+});
+
+it('returns storage_full beyond 1 GB per user', async () => {
+  const content = Buffer.concat([PDF_CONTENT], MAX_ATTACHMENT_BYTES);
+  await uploadContent(client, attachment, content);
+  await pushRecords(client, buildRecords(101, 'attachment', { petId: pet.record.id }));
+  // PostgreSQL copies the compressed value, so 1,020 MB take about 12 MB.
+  await database.execute(sql`
+    insert into attachment_contents (pet_id, attachment_id, uploader_id, mime_type, content)
+    select pet_id, attachments.id, uploader_id, attachments.mime_type, content
+    from attachments join attachment_contents using (pet_id) where pet_id = ${pet.record.id}
+    on conflict do nothing`);
+  const excessAttachment = buildRecord('attachment', { petId: pet.record.id });
+  await pushRecords(client, [excessAttachment]);
+
+  const response = await uploadContent(client, excessAttachment, content);
+
+  expect(response).toMatchObject({ status: 413, body: { code: 'storage_full' } });
+});
+
+it.each(['attachment', 'pet'] as const)('deletes the content with its %s', async (type) => {
+  const initialCount = await database.$count(attachmentContents);
+  await uploadContent(client, attachment).expect(204);
+
+  await pushRecords(client, [buildTombstone({ attachment, pet }[type])]);
+
+  expect(await database.$count(attachmentContents)).toBe(initialCount);
+});
