@@ -22,6 +22,7 @@ interface Enumeration {
 const OBJECT_PREFIX_ROLES: Role[] = ['qualifier', 'of', ...ORIGIN_ROLES];
 const OBJECT_SUFFIX_ROLES: Role[] = ['qualifier', ...ORIGIN_ROLES];
 const NON_SUBSTANCE_OBJECT_ROLES: Role[] = ['unknown', 'prose', 'additivesHeading', 'listHeading'];
+const MAX_DENIAL_DISTANCE = 3;
 const OMITTED_SUFFIX_PATTERN = /^-[\s,/]/;
 
 /** Returns the index after the one object that starts at `start` ("added soy", "farine de blé"), or `start`. */
@@ -72,12 +73,18 @@ function readContinuation(
     const enumeration = readEnumeration(terms, hasSerialComma ? 1 : 0, conjunctionRoles, true);
     if (!enumeration.reachesSegmentEnd && enumeration.lastConjunction !== 'or') return [];
     objects.push(...enumeration.terms);
-    if (hasSerialComma || enumeration.lastConjunction) {
-      const next = segments[index + 1];
+    const next = segments[index + 1];
+    if ((hasSerialComma || enumeration.lastConjunction) && !hasRole(next?.terms[0], ['or'])) {
       return next?.delimiter === 'comma' && !containsRole(next, ['negation', 'negationSuffix', 'prose']) ? [] : objects;
     }
   }
   return isAfterColon ? objects : [];
+}
+
+function isDenied(terms: Term[], negationIndex: number): boolean {
+  return terms
+    .slice(Math.max(0, negationIndex - MAX_DENIAL_DISTANCE), negationIndex)
+    .some((term) => hasRole(term, ['denial']));
 }
 
 function negateTerms(terms: Term[]): void {
@@ -93,7 +100,7 @@ function markPrefixNegations(segments: Segment[]): void {
     if (delimiter === 'sentenceEnd') hasFoodInSentence = false;
     terms.forEach((term, termIndex) => {
       if (isFood(term) && !term.isNegated) hasFoodInSegment = hasFoodInSentence = hasFoodInText = true;
-      if (term.meaning.role !== 'negation') return;
+      if (term.meaning.role !== 'negation' || isDenied(terms, termIndex)) return;
       const enumeration = readEnumeration(
         terms,
         termIndex + 1,
@@ -101,13 +108,13 @@ function markPrefixNegations(segments: Segment[]): void {
         !hasFoodInSegment,
       );
       negateTerms(enumeration.terms);
-      if (!enumeration.reachesSegmentEnd) return;
-      const isSentenceAfterList = hasFoodInText && !hasFoodInSentence;
+      if (!enumeration.reachesSegmentEnd || hasFoodInSentence) return;
+      // Before the list, "no grain, chicken and rice" may be the list itself.
       negateTerms(
         readContinuation(
           segments,
           segmentIndex + 1,
-          isSentenceAfterList ? CONJUNCTION_ROLES : ['or'],
+          hasFoodInText ? CONJUNCTION_ROLES : ['or'],
           enumeration.terms.length === 0,
         ),
       );
@@ -121,6 +128,7 @@ function markSuffixNegations(terms: Term[], text: string): void {
     const object = terms[suffixIndex - 1];
     const next = terms[suffixIndex + 1];
     if (suffix.meaning.role !== 'negationSuffix' || !object || next?.start === suffix.start) return;
+    if (isDenied(terms, suffixIndex)) return;
     const isAttached = object.start === suffix.start || text[object.end] === '-';
     if (!isAttached && (hasLineBreakBetween(text, object, suffix) || hasRole(next, ['unknown']))) return;
 

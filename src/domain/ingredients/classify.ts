@@ -1,7 +1,7 @@
 import { findOwners } from './parts';
 import { resolveOrigin, resolveVagueTerm, specifiesVagueTerm } from './phrases';
 import { isNutrient } from './sections';
-import { containsRole, isGroupWord, isSubstance, PROSE_ROLES } from './terms';
+import { containsRole, hasRole, isGroupWord, isSubstance, PROSE_ROLES } from './terms';
 import type { Ingredient, Mention, Segment, Term } from './types';
 import type { AllergenId } from '../vocabulary/catalogue';
 import { foldPhrase } from '../vocabulary/spelling';
@@ -15,7 +15,7 @@ interface Context {
 }
 
 /** In prose these describe the food ("low in fat") and name no ingredient. */
-const PROSE_NOUN_IDS: VagueTermId[] = ['fat', 'oil', 'tissue'];
+const PROSE_NOUN_IDS: VagueTermId[] = ['fat', 'oil', 'tissue', 'bran', 'flavouring'];
 /** In a health claim these are the pet's own: "for a healthy heart". */
 const HEALTH_CLAIM_NOUN_IDS: VagueTermId[] = ['organ', 'tissue', 'fat'];
 
@@ -25,14 +25,16 @@ function getNamedAllergenId({ meaning }: Term): AllergenId | undefined {
   return meaning.role === 'allergen' ? meaning.id : undefined;
 }
 
-function isIngredientUse(id: VagueTermId, term: Term, { segment, isHealthClaim }: Context): boolean {
+function isIngredientUse(id: VagueTermId, term: Term, index: number, { segment, isHealthClaim }: Context): boolean {
   if (VAGUE_TERMS[id].isGeneric) {
     const isEntry = segment.section === 'list' && segment.depth === 0 && !containsRole(segment, ['prose', 'with']);
     return isEntry && !segment.terms.some((other) => other !== term && isSubstance(other));
   }
   if (segment.section === 'analysis') return !isNutrient(term);
-  if (isHealthClaim && HEALTH_CLAIM_NOUN_IDS.includes(id)) return false;
-  return !(segment.section === 'prose' && PROSE_NOUN_IDS.includes(id) && containsRole(segment, PROSE_ROLES));
+  if (isHealthClaim && HEALTH_CLAIM_NOUN_IDS.includes(id)) return hasRole(segment.terms[index - 1], ['with']);
+  const isDescription =
+    segment.section === 'prose' && containsRole(segment, PROSE_ROLES) && !containsRole(segment, ['with']);
+  return !(isDescription && PROSE_NOUN_IDS.includes(id));
 }
 
 function findVagueTermIds(term: Term, index: number, context: Context): VagueTermId[] {
@@ -51,7 +53,7 @@ function findVagueTermIds(term: Term, index: number, context: Context): VagueTer
     specifiesVagueTerm(owner, id) &&
     !(isGroupWord(owner) && isGroupWord(term));
   return resolveVagueTerm(terms, index, ownId).filter(
-    (id) => !belongsToOwner(id) && isIngredientUse(id, term, context),
+    (id) => !belongsToOwner(id) && isIngredientUse(id, term, index, context),
   );
 }
 

@@ -2,17 +2,18 @@ import { COMPOUND_LANGUAGE_MASKS, findLemmas, getSenses } from './lexicon';
 import type { LanguageMask, Lemma } from './lexicon';
 import type { Meaning } from '../vocabulary/types';
 
-const MAX_COMPOUND_LENGTH = 48;
+export const MAX_COMPOUND_LENGTH = 48;
 const MIN_PART_LENGTH = 2;
 /** A part this short occurs by chance, so it must be an ingredient: "Ei", "Öl". */
 const SHORT_PART_LENGTH = 2;
 const FUNCTION_WORD_ROLES: Meaning['role'][] = ['and', 'or', 'with', 'of', 'negation', 'unit', 'abbreviation'];
 
-function canBePart({ text }: Lemma, isFirst: boolean): boolean {
+function canBePart({ text }: Lemma, precedingText: string): boolean {
   const roles = getSenses(text).map(({ meaning }) => meaning.role);
-  // "Ei" only starts a compound. At the end it is a suffix: "Fischerei".
-  if (text.length <= SHORT_PART_LENGTH) return roles.includes('vague') || (isFirst && roles.includes('allergen'));
-  return roles.length === 0 || roles.some((role) => !FUNCTION_WORD_ROLES.includes(role));
+  if (text.length > SHORT_PART_LENGTH)
+    return roles.length === 0 || roles.some((role) => !FUNCTION_WORD_ROLES.includes(role));
+  // After "er", "ei" is a suffix and not an egg: "Fischerei".
+  return roles.includes('vague') || (roles.includes('allergen') && !precedingText.endsWith('er'));
 }
 
 function splitInLanguage(word: string, languageMask: LanguageMask): Lemma[][] | undefined {
@@ -22,7 +23,9 @@ function splitInLanguage(word: string, languageMask: LanguageMask): Lemma[][] | 
     if (!parts) continue;
     for (let end = start + MIN_PART_LENGTH; end <= word.length; end += 1) {
       if ((shortestSplitsByEnd[end]?.length ?? Infinity) <= parts.length + 1) continue;
-      const lemmas = findLemmas(word.slice(start, end), languageMask).filter((lemma) => canBePart(lemma, start === 0));
+      const lemmas = findLemmas(word.slice(start, end), languageMask).filter((lemma) =>
+        canBePart(lemma, word.slice(0, start)),
+      );
       if (lemmas.length > 0) shortestSplitsByEnd[end] = [...parts, lemmas];
     }
   }
@@ -35,4 +38,8 @@ export function splitCompound(word: string): Lemma[][] | undefined {
   return COMPOUND_LANGUAGE_MASKS.map((languageMask) => splitInLanguage(word, languageMask))
     .filter((parts) => parts !== undefined)
     .sort((first, second) => first.length - second.length)[0];
+}
+
+export function isCompoundPart(text: string): boolean {
+  return COMPOUND_LANGUAGE_MASKS.some((mask) => findLemmas(text, mask).some((lemma) => canBePart(lemma, '')));
 }

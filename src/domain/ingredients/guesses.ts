@@ -1,3 +1,4 @@
+import { isCompoundPart, MAX_COMPOUND_LENGTH } from './compounds';
 import { COMPOUND_LANGUAGE_MASKS, getLexicon } from './lexicon';
 import type { Sense } from './lexicon';
 import type { Guess } from './types';
@@ -23,12 +24,24 @@ interface SynonymIndex {
 const GUESSED_ROLES: Meaning['role'][] = ['allergen', 'vague', 'toxin', 'animalOrigin', 'plantOrigin'];
 const AFFIX_LENGTH = 2;
 const MIN_COMPOUND_PART_LENGTH = 3;
-const MIN_FRAGMENT_LENGTH = 4;
+const MIN_FRAGMENT_LENGTH = 3;
 const MIN_MISSPELLED_LENGTH = 4;
 const MIN_EMBEDDED_LENGTH = 5;
-const MIN_STRONG_LENGTH = 7;
-const CONFUSABLE_GLYPH_PATTERN = /rn|vv|[l10]/g;
-const SHAPES_BY_GLYPH: Record<string, string> = { rn: 'm', vv: 'w', l: 'i', 1: 'i', 0: 'o' };
+/** A guess from a shorter synonym is weak. */
+export const MIN_STRONG_LENGTH = 7;
+const MIN_CERTAIN_COMPOUND_PART_LENGTH = 4;
+const CONFUSABLE_GLYPH_PATTERN = /rn|vv|[l013589]/g;
+const SHAPES_BY_GLYPH: Record<string, string> = {
+  rn: 'm',
+  vv: 'w',
+  l: 'i',
+  0: 'o',
+  1: 'i',
+  3: 'e',
+  5: 's',
+  8: 'b',
+  9: 'g',
+};
 
 let cachedIndex: SynonymIndex | undefined;
 
@@ -85,12 +98,25 @@ function findCompoundSynonyms(word: string): Synonym[] {
   );
 }
 
+/** A compound of a misspelled synonym and a known word: "Mllchpulver". */
+function findMisspelledParts(word: string): Synonym[] {
+  const synonyms: Synonym[] = [];
+  if (word.length > MAX_COMPOUND_LENGTH) return synonyms;
+  for (let offset = MIN_COMPOUND_PART_LENGTH; offset <= word.length - MIN_COMPOUND_PART_LENGTH; offset += 1) {
+    const [head, tail] = [word.slice(0, offset), word.slice(offset)];
+    if (head.length > MIN_MISSPELLED_LENGTH && isCompoundPart(tail)) synonyms.push(...findMisspelledSynonyms(head));
+    if (tail.length > MIN_MISSPELLED_LENGTH && isCompoundPart(head)) synonyms.push(...findMisspelledSynonyms(tail));
+  }
+  return synonyms;
+}
+
 /** A word that the edge of a photo has cut: "chick", "icken". */
 function findTruncatedSynonyms(word: string): Synonym[] {
   if (word.length < MIN_FRAGMENT_LENGTH) return [];
+  const maxLength = word.length === MIN_FRAGMENT_LENGTH ? word.length + 1 : 2 * word.length;
   return filterCandidates(
     word,
-    ({ text }) => text.length <= 2 * word.length && (text.startsWith(word) || text.endsWith(word)),
+    ({ text }) => text.length <= maxLength && (text.startsWith(word) || text.endsWith(word)),
   );
 }
 
@@ -110,29 +136,30 @@ function keepLongest(synonyms: Synonym[]): Synonym[] {
   return synonyms.filter(({ text }) => !synonyms.some((other) => other.text !== text && other.text.includes(text)));
 }
 
+function createSense({ text, meaning, languageMask }: Synonym, word: string, kind: Guess['kind']): GuessedSense {
+  return { meaning, languageMask, guess: { kind, isWeak: Math.min(text.length, word.length + 1) < MIN_STRONG_LENGTH } };
+}
+
 /** Returns what the folded `word`, which is not in the vocabulary, may stand for. */
 export function guessSenses(word: string): GuessedSense[] {
-  const forms = [
-    ...new Set([
-      word,
-      ...VOCABULARIES.filter(({ hasCompounds }) => hasCompounds).flatMap((vocabulary) =>
-        listBaseForms(word, vocabulary),
-      ),
-    ]),
-  ];
-  const createSenses = (synonyms: Synonym[], kind: Guess['kind']): GuessedSense[] =>
-    synonyms.map(({ text, meaning, languageMask }) => ({
-      meaning,
-      languageMask,
-      guess: { kind, isWeak: Math.min(text.length, word.length + 1) < MIN_STRONG_LENGTH },
-    }));
+  const compoundingVocabularies = VOCABULARIES.filter(({ hasCompounds }) => hasCompounds);
+  const baseForms = [...new Set(compoundingVocabularies.flatMap((vocabulary) => listBaseForms(word, vocabulary)))];
 
-  const misspelled = forms
-    .filter((form) => form === word || form.length > MIN_MISSPELLED_LENGTH)
-    .flatMap(findMisspelledSynonyms);
-  if (misspelled.length > 0) return createSenses(misspelled, 'misspelling');
+  // A short word without its ending is one edit from too many synonyms, so it loses only a plural "s".
+  const stems = baseForms.filter((form) => form.length >= MIN_STRONG_LENGTH - 1 || `${form}s` === word);
+  const misspelled = [word, ...stems].flatMap(findMisspelledSynonyms);
+  if (misspelled.length > 0) return misspelled.map((synonym) => createSense(synonym, word, 'misspelling'));
+
+  const compoundParts = keepLongest([word, ...baseForms].flatMap(findCompoundSynonyms));
+  const fragments = [
+    ...keepLongest(findEmbeddedSynonyms(word)),
+    ...findTruncatedSynonyms(word),
+    ...findMisspelledParts(word),
+  ];
   return [
-    ...createSenses(keepLongest(forms.flatMap(findCompoundSynonyms)), 'compound'),
-    ...createSenses([...keepLongest(findEmbeddedSynonyms(word)), ...findTruncatedSynonyms(word)], 'misspelling'),
+    ...compoundParts.map((synonym) =>
+      createSense(synonym, word, synonym.text.length >= MIN_CERTAIN_COMPOUND_PART_LENGTH ? 'compound' : 'misspelling'),
+    ),
+    ...fragments.map((synonym) => createSense(synonym, word, 'misspelling')),
   ];
 }

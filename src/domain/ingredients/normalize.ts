@@ -14,9 +14,16 @@ const PADDED_LINE_BREAK_PATTERN = / \n ?|\n /g;
 // Before a conjunction the hyphen stands for an omitted word part: "Hühner- und Putenleber".
 const WRAPPED_WORD_PATTERN = new RegExp(`([${LETTERS}])[-\\u2010\\u2011]\\n(?!(?:und|oder) )(?=[${LETTERS}])`, 'g');
 const WRAP_PATTERN = /([^.\n])\n+/g;
+/** A semicolon, or a comma that is not a decimal comma. */
+const SEPARATOR_PATTERN = /;|,(?!\d)|\D,/;
+const BRACKET_PAIR_PATTERN = /\([^()]*\)|\[[^[\]]*\]/g;
+/** With fewer lines that have a separator, the text is a list of one ingredient a line. */
+const MIN_SEPARATED_LINE_RATIO = 0.3;
 
-/** A comma that is not a decimal comma, or a semicolon. */
-export const SEPARATOR_PATTERN = /;|,(?!\d)|\D,/;
+/** Whether `line` has a comma or a semicolon between ingredients, outside brackets. */
+export function hasSeparator(line: string): boolean {
+  return SEPARATOR_PATTERN.test(line.replace(BRACKET_PAIR_PATTERN, ' '));
+}
 
 /** The decoder unpacks its table when it loads, and few labels have an entity, so it loads on first use. */
 function decodeEntities(text: string): string {
@@ -50,5 +57,7 @@ export function joinRecognizedText(blocks: readonly string[]): string {
       .filter((block) => block !== '')
       .join('\n'),
   );
-  return SEPARATOR_PATTERN.test(text) ? text.replace(WRAP_PATTERN, '$1 ') : text;
+  const lines = text.split('\n');
+  const isWrapped = lines.filter(hasSeparator).length >= MIN_SEPARATED_LINE_RATIO * lines.length;
+  return isWrapped ? text.replace(WRAP_PATTERN, '$1 ') : text;
 }

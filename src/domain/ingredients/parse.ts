@@ -1,7 +1,7 @@
 import { markClaims } from './claims';
 import { classifySegments } from './classify';
-import { isolateHeadings } from './headings';
-import { assessLists } from './lists';
+import { assessLists } from './defects';
+import { restoreDelimiters } from './delimiters';
 import { matchTerms } from './match';
 import { normalizeText } from './normalize';
 import { assignSections } from './sections';
@@ -14,7 +14,7 @@ export function parseLabel(rawText: string): Label {
 
   const punctuatedSegments = splitSegments(text);
   matchTerms(punctuatedSegments);
-  const segments = isolateHeadings(punctuatedSegments);
+  const segments = restoreDelimiters(punctuatedSegments, text);
 
   markClaims(segments, text);
   assignSections(segments);

@@ -19,12 +19,27 @@ export const BODY_PART_IDS: VagueTermId[] = ['meat', 'organ', 'tissue'];
 
 const MAX_PHRASE_RADIUS = 6;
 /** Every other role ends a phrase: a conjunction, "with", a percentage, a negation. */
-const PHRASE_ROLES: Role[] = ['vague', 'descriptor', 'qualifier', 'abbreviation', 'of', 'unknown', ...ORIGIN_ROLES];
+const PHRASE_ROLES: Role[] = ['vague', 'descriptor', 'abbreviation', 'of', 'unknown', ...ORIGIN_ROLES];
 
 /** The terms on one side of a vague term, the nearest first, up to the first source or the phrase's end. */
 interface PhraseSide {
   modifiers: Term[];
   source: Term | undefined;
+}
+
+/** Whether a lost comma puts the source in another ingredient: "liver chicken fat", "rice natural flavor". */
+function isOtherIngredient(terms: Term[], index: number, sourceIndex: number, modifiers: Term[]): boolean {
+  const term = terms[index] as Term;
+  const isSameWord = terms[sourceIndex]?.start === term.start;
+  if (isSameWord || isGroupWord(term) || isVagueTerm(term, ['hydrolysate'])) return false;
+  if (sourceIndex > index)
+    return hasRole(terms[sourceIndex + 1], ['vague']) && !modifiers.some((modifier) => hasRole(modifier, ['of']));
+  if (isVagueTerm(term, ['flavouring']) && hasRole(modifiers[0], ['descriptor'])) return true;
+  return (
+    hasRole(terms[sourceIndex - 1], ['of']) &&
+    hasRole(terms[sourceIndex - 2], ['vague']) &&
+    !hasRole(modifiers[0], ['of'])
+  );
 }
 
 function readPhraseSide(terms: Term[], index: number, step: 1 | -1): PhraseSide {
@@ -33,21 +48,13 @@ function readPhraseSide(terms: Term[], index: number, step: 1 | -1): PhraseSide 
   for (; modifiers.length < MAX_PHRASE_RADIUS && hasRole(terms[position], PHRASE_ROLES); position += step) {
     modifiers.push(terms[position] as Term);
   }
-  const source = terms[position];
-  if (!source || !isSource(source) || source.guess?.isWeak) return { modifiers, source: undefined };
-
-  // Where a comma is lost, the source has a part of its own: "liver chicken fat", "graisse de poulet foie".
-  const hasOwnPart =
-    step === 1
-      ? terms[position + 1]?.meaning.role === 'vague'
-      : hasRole(terms[position - 1], ['of']) && terms[position - 2]?.meaning.role === 'vague';
-  const term = terms[index] as Term;
-  const isLinked =
-    source.start === term.start ||
-    term.meaning.role === 'allergen' ||
-    term.meaning.id === 'hydrolysate' ||
-    modifiers.some((modifier) => step === 1 && hasRole(modifier, ['of']));
-  return { modifiers, source: hasOwnPart && !isLinked ? undefined : source };
+  const candidate = terms[position];
+  const isOwnSource =
+    isSource(candidate) &&
+    candidate !== undefined &&
+    !isUnknown(candidate) &&
+    !isOtherIngredient(terms, index, position, modifiers);
+  return { modifiers, source: isOwnSource ? candidate : undefined };
 }
 
 /** Whether `term`, a source or a narrower vague term, says what the vague term `id` is made of. */
@@ -78,22 +85,24 @@ function sharesSource(terms: Term[], index: number): boolean {
 
 /** Returns what the vague term `id` at `terms[index]` stands for in its phrase: nothing if a source makes it specific. */
 export function resolveVagueTerm(terms: Term[], index: number, id: VagueTermId): VagueTermId[] {
-  const term = terms[index] as Term;
-  const sides = [readPhraseSide(terms, index, -1), readPhraseSide(terms, index, 1)];
-  const modifiers = sides.flatMap((side) => side.modifiers);
-  const { byOrigin } = VAGUE_TERMS[id];
+  const [left, right] = [readPhraseSide(terms, index, -1), readPhraseSide(terms, index, 1)];
+  const modifiers = [...left.modifiers, ...right.modifiers];
+  const { byOrigin, isCategory } = VAGUE_TERMS[id];
   const originIds = modifiers.flatMap(({ meaning: { role } }) =>
     role === 'animalOrigin' || role === 'plantOrigin' ? (byOrigin?.[role] ?? []) : [],
   );
 
-  if (originIds.length > 0) {
-    // "animal fat" is complete in itself, so only an explicit link adds a source: "grasa animal de pollo".
-    const linkedSource = sides[1]?.modifiers.at(-1)?.meaning.role === 'of' ? sides[1].source : undefined;
-    return originIds.filter((originId) => !linkedSource || !specifiesVagueTerm(linkedSource, originId));
+  if (isCategory || originIds.length > 0) {
+    // Like a category, "animal fat" takes a source only by an explicit link: "grasa animal de pollo".
+    const linkedSource = hasRole(right.modifiers.at(-1), ['of']) ? right.source : undefined;
+    const ids = originIds.length > 0 ? originIds : [id];
+    return ids.filter((categoryId) => !linkedSource || !specifiesVagueTerm(linkedSource, categoryId));
   }
-  // A group word does not specify another: "fish fish meal", "cereal gluten".
-  const sources = sides.flatMap(({ source }) => (source && !(isGroupWord(term) && isGroupWord(source)) ? source : []));
-  if ([...sources, ...modifiers].some((other) => specifiesVagueTerm(other, id))) return [];
+  // A group word does not specify another: "cereal gluten".
+  const canSpecify = (source: Term | undefined): source is Term =>
+    source !== undefined && !(isGroupWord(terms[index] as Term) && isGroupWord(source));
+  if ([left.source, right.source, ...modifiers].filter(canSpecify).some((other) => specifiesVagueTerm(other, id)))
+    return [];
   return BODY_PART_IDS.includes(id) && sharesSource(terms, index) ? [] : [id];
 }
 

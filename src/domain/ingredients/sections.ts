@@ -1,8 +1,9 @@
-import { getHeadingRole } from './headings';
 import {
   AMOUNT_ROLES,
   containsRole,
+  getHeadingRole,
   hasRole,
+  isAsserted,
   isFood,
   isSubstance,
   isUnknown,
@@ -20,42 +21,49 @@ const SECTIONS_BY_HEADING: Partial<Record<Role, Section>> = {
   analysisHeading: 'analysis',
 };
 const NUTRIENT_IDS: VagueTermId[] = ['protein', 'fibre', 'fat', 'oil', 'oilsAndFats', 'starch'];
-const MIN_PROSE_UNKNOWN_WORD_COUNT = 4;
+const MIN_PROSE_WORD_COUNT = 4;
 
 /** Whether `term` can be an analytical constituent as well as an ingredient. */
 export function isNutrient(term: Term): boolean {
   return isVagueTerm(term, NUTRIENT_IDS);
 }
 
-function isClaimed({ isNegated, isTrace }: Term): boolean {
-  return isNegated || isTrace;
+/** Whether `segment` has a food that cannot be an analytical constituent. */
+export function hasIngredient({ terms }: Segment): boolean {
+  return terms.some((term) => ((isFood(term) && !isNutrient(term)) || hasRole(term, ORIGIN_ROLES)) && isAsserted(term));
 }
 
-function hasIngredient({ terms }: Segment): boolean {
-  return terms.some(
-    (term) =>
-      ((isFood(term) && !isNutrient(term)) || hasRole(term, ORIGIN_ROLES)) && !isClaimed(term) && !isUnknown(term),
-  );
-}
-
-/** "crude ash", "moisture 80%", "protein: 10%". Fat alone can be an ingredient, so it starts nothing. */
-function startsAnalysis(segment: Segment, next: Segment | undefined): boolean {
-  const { terms } = segment;
-  if (containsRole(segment, ['constituent'])) return !hasIngredient(segment);
+/** "protein 10%", "10% protein", "protein: 10%". */
+function isAmountOf(id: VagueTermId, { terms }: Segment, next: Segment | undefined): boolean {
   const wordIndex = terms.findIndex((term) => !hasRole(term, AMOUNT_ROLES));
-  if (!isVagueTerm(terms[wordIndex], ['protein']) || hasIngredient(segment)) return false;
+  if (!isVagueTerm(terms[wordIndex], [id])) return false;
   const followingTerm = terms[wordIndex + 1];
   return followingTerm ? hasRole(followingTerm, AMOUNT_ROLES) : wordIndex > 0 || hasRole(next?.terms[0], AMOUNT_ROLES);
+}
+
+function startsAnalysis(segment: Segment, next: Segment | undefined): boolean {
+  const isConstituent = containsRole(segment, ['constituent']) || isAmountOf('protein', segment, next);
+  // Fat can be an ingredient, so it needs a constituent after it.
+  const isLeadingFat =
+    next?.delimiter === 'comma' && isAmountOf('fat', segment, next) && startsAnalysis(next, undefined);
+  return (isConstituent || isLeadingFat) && !hasIngredient(segment);
 }
 
 /** Whether a sentence that starts with `segment` is marketing text, an instruction, a claim or a recipe's title. */
 function startsProse(segment: Segment, next: Segment | undefined): boolean {
   const { terms } = segment;
   if (containsRole(segment, PROSE_ROLES) || hasRole(terms[0], ['with'])) return true;
-  if (terms.some((term) => isSubstance(term) && !isClaimed(term) && !isUnknown(term)))
-    return terms.filter(isUnknown).length >= MIN_PROSE_UNKNOWN_WORD_COUNT;
   const isTitle = next?.delimiter === 'colon' && !next.terms.every((term) => hasRole(term, AMOUNT_ROLES));
-  return isTitle || terms.some(isClaimed) || terms.length >= MIN_PROSE_UNKNOWN_WORD_COUNT;
+  if (terms.some((term) => isSubstance(term) && isAsserted(term))) {
+    return (isTitle && containsRole(segment, ['with'])) || terms.filter(isUnknown).length >= MIN_PROSE_WORD_COUNT;
+  }
+  const isClaim = terms.some(({ isNegated, isTrace }) => isNegated || isTrace);
+  return (
+    isTitle ||
+    isClaim ||
+    containsRole(segment, ['listHeading']) ||
+    (terms.length >= MIN_PROSE_WORD_COUNT && terms.some(isUnknown))
+  );
 }
 
 function selectSection(
@@ -67,26 +75,33 @@ function selectSection(
   const headingRole = getHeadingRole(segment);
   if (headingRole) return SECTIONS_BY_HEADING[headingRole] ?? current;
   if (startsAnalysis(segment, next)) return 'analysis';
-  if (getHeadingRole(previous)) return current;
+  if (segment.depth > 0 && current !== 'analysis') return current;
 
-  const startsSentence = segment.depth === 0 && (segment.delimiter === 'sentenceEnd' || segment.delimiter === 'colon');
-  const isProseOnly = containsRole(segment, PROSE_ROLES) && !segment.terms.some(isSubstance);
+  const isBeforeColon = next?.delimiter === 'colon';
+  const startsSentence = segment.delimiter === 'sentenceEnd' || segment.delimiter === 'colon';
+  const classifySentence = (): Section => (startsProse(segment, next) ? 'prose' : 'list');
   switch (current) {
     case 'list':
-      return (startsSentence || next?.delimiter === 'colon') && startsProse(segment, next) ? 'prose' : current;
+      return isBeforeColon || (startsSentence && !getHeadingRole(previous)) ? classifySentence() : current;
     case 'prose': {
       const followsClaim =
         previous?.terms.some(({ isNegated }) => isNegated) === true && !containsRole(previous, PROSE_ROLES);
-      return (startsSentence || followsClaim) && !startsProse(segment, next) ? 'list' : current;
+      return startsSentence || followsClaim || isVagueTerm(segment.terms[0], ['animalDerivatives'])
+        ? classifySentence()
+        : current;
     }
-    case 'additives':
-      if (segment.delimiter !== 'sentenceEnd' && next?.delimiter !== 'colon') return current;
-      if (!hasIngredient(segment) && !isProseOnly) return current;
-      if (startsProse(segment, next)) return 'prose';
-      return segment.delimiter === 'sentenceEnd' && !containsRole(segment, ['additive', 'unit']) ? 'list' : current;
-    case 'analysis':
-      if (!hasIngredient(segment) && !(isProseOnly && startsSentence)) return current;
-      return startsProse(segment, next) ? 'prose' : 'list';
+    case 'additives': {
+      const isOtherText = hasIngredient(segment) || containsRole(segment, PROSE_ROLES);
+      const endsAdditives =
+        (segment.delimiter === 'sentenceEnd' || isBeforeColon) && isOtherText && !containsRole(segment, ['additive']);
+      return endsAdditives && !hasRole(next?.terms[0], ['number']) ? classifySentence() : current;
+    }
+    case 'analysis': {
+      const hasAmount = containsRole(segment, AMOUNT_ROLES) || hasRole(next?.terms[0], AMOUNT_ROLES);
+      const isOtherText =
+        containsRole(segment, PROSE_ROLES) || (!hasAmount && isVagueTerm(segment.terms[0], ['oilsAndFats', 'starch']));
+      return hasIngredient(segment) || (startsSentence && isOtherText) ? classifySentence() : current;
+    }
   }
 }
 

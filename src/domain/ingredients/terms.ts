@@ -73,3 +73,14 @@ export function hasLineBreakBetween(text: string, first: Term, second: Term): bo
 export function isGroupWord({ meaning }: Term): boolean {
   return meaning.role === 'allergen' && VAGUE_TERM_IDS_BY_GROUP[meaning.id] !== undefined;
 }
+
+/** Returns the role of the heading that `segment` is, or undefined. */
+export function getHeadingRole(segment: Segment | undefined): Role | undefined {
+  const term = segment?.terms.length === 1 ? segment.terms[0] : undefined;
+  return hasRole(term, HEADING_ROLES) && !term?.isNegated ? term?.meaning.role : undefined;
+}
+
+/** Whether `term` is certain and present: not a doubtful guess, not negated and not a trace. */
+export function isAsserted(term: Term): boolean {
+  return !term.isNegated && !term.isTrace && !isUnknown(term);
+}

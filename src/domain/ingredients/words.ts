@@ -26,6 +26,7 @@ const ROLES_BY_ASCENDING_SEVERITY: Meaning['role'][] = [
   'allergen',
 ];
 const TRANSLITERATED_UMLAUT_PATTERN = /([aou])e/g;
+const NON_LATIN_WORD_PATTERN = /^[\u0370-\u1cff]{3}|^[\u3040-\ud7ff]/;
 const MAX_CACHED_WORD_COUNT = 20_000;
 
 const morphemesByWord = new Map<string, Morpheme[]>();
@@ -57,7 +58,18 @@ function findKnownMorphemes(word: string): Morpheme[] | undefined {
   return lemmas.length > 0 ? [createMorpheme(lemmas)] : splitCompound(word)?.map(createMorpheme);
 }
 
+/** Returns a morpheme that belongs to no language and means only `role`. */
+export function createRoleMorpheme(role: 'foreign' | 'number' | 'percentage' | 'and'): Morpheme {
+  return {
+    lemmas: [],
+    languageMask: 0,
+    senses: [{ meaning: { role, id: undefined }, languageMask: 0 }],
+    guessedSenses: [],
+  };
+}
+
 function analyzeWord(word: string): Morpheme[] {
+  if (NON_LATIN_WORD_PATTERN.test(word)) return [createRoleMorpheme('foreign')];
   const umlautWord = word.replace(TRANSLITERATED_UMLAUT_PATTERN, '$1');
   const morphemes = findKnownMorphemes(word) ?? (umlautWord === word ? undefined : findKnownMorphemes(umlautWord));
   return morphemes ?? [{ lemmas: [], languageMask: 0, senses: [], guessedSenses: guessSenses(word) }];

@@ -7,7 +7,7 @@ export const LETTERS =
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const UNDECOMPOSABLE_LETTER_PATTERN = /[ßœæøłı]/g;
-const WORD_OR_NUMBER_PATTERN = new RegExp(`[${LETTERS}]+|\\d+`, 'g');
+const WORD_OR_NUMBER_PATTERN = new RegExp(`e\\d{3,4}|[${LETTERS}]+|\\d+`, 'g');
 const REPLACEMENTS_BY_LETTER: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae', ø: 'o', ł: 'l', ı: 'i' };
 
 /** Lower-cases `text` and removes its accents and ligatures. */

@@ -53,6 +53,8 @@ export interface GrammarWords {
   negation: WordList;
   /** Negates what precedes: "free". */
   negationSuffix: WordList;
+  /** Cancels a negation that follows it: "not wheat-free". */
+  denial: WordList;
   /** May stand between a negation and its object: "added", "artificial". */
   qualifier: WordList;
   /** Marks a sentence about the pet's body, whose "heart" and "bones" are not ingredients. */

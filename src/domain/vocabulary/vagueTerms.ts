@@ -23,6 +23,7 @@ export type VagueTermId =
   | 'seafood'
   | 'cereals'
   | 'flour'
+  | 'bran'
   | 'starch'
   | 'vegetables'
   | 'vegetableDerivatives'
@@ -44,6 +45,8 @@ export interface VagueTerm {
   byOrigin?: { animalOrigin?: VagueTermId; plantOrigin?: VagueTermId };
   /** Whether the term belongs to the food that it is listed under: "beef (heart, liver)". */
   isPart?: boolean;
+  /** Whether the term is complete in itself, so that a source must be linked to it by "of". */
+  isCategory?: boolean;
   /** Whether the term is not an entry's main substance, and so costs no quality points. */
   isMinor?: boolean;
   /** Whether the term is so common in other text that, without an origin, it counts only as a whole list entry. */
@@ -80,7 +83,12 @@ export const VAGUE_TERMS: Record<VagueTermId, VagueTerm> = {
   organ: { mayContain: MEAT_IDS, specifiedBy: ANIMALS, narrowedBy: ['game'], isPart: true },
   // Plants have these too: skin, flesh, rind.
   tissue: { mayContain: MEAT_IDS, specifiedBy: ANY_SOURCE, narrowedBy: ['game', 'fruit'], isPart: true },
-  animalDerivatives: { mayContain: MEAT_IDS, specifiedBy: ANIMALS },
+  animalDerivatives: {
+    mayContain: MEAT_IDS,
+    specifiedBy: ['mammal', 'poultry'],
+    byOrigin: { plantOrigin: 'derivatives' },
+    isCategory: true,
+  },
   animalFat: { mayContain: MEAT_IDS, specifiedBy: ANIMALS },
   broth: {
     mayContain: MEAT_IDS,
@@ -133,6 +141,7 @@ export const VAGUE_TERMS: Record<VagueTermId, VagueTerm> = {
     byOrigin: { animalOrigin: 'animalDerivatives', plantOrigin: 'vegetableDerivatives' },
     isPart: true,
   },
+  bran: { mayContain: GRAIN_IDS, specifiedBy: PLANTS, isPart: true },
   starch: { mayContain: [...GRAIN_IDS, 'potato', 'pea', 'tapioca'], specifiedBy: PLANTS, isPart: true },
   vegetables: { mayContain: listFamilyMembers('legume', 'vegetable'), specifiedBy: [] },
   vegetableDerivatives: { mayContain: CROP_IDS, specifiedBy: PLANTS },

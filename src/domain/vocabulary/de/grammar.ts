@@ -2,19 +2,21 @@ import type { GrammarWords } from '../types';
 
 export const GRAMMAR_WORDS: GrammarWords = {
   animalOrigin: 'tierisch',
-  plantOrigin: 'pflanzlich, Pflanze, pflanzl',
+  plantOrigin: 'pflanzlich, Pflanze, pflanzl, pfl',
   constituent: `
     Rohprotein, Roheiweiß, Rohfett, Rohöle und Fette, Rohöle, Rohfaser, Rohasche, Asche, Feuchtigkeit, Feuchte,
-    Fettgehalt, anorganischer Stoff, anorganische Stoffe, umsetzbare Energie`,
+    Fettgehalt, anorganischer Stoff, anorganische Stoffe, umsetzbare Energie, Restfeuchte`,
   listHeading: 'Zusammensetzung, Zutaten',
   additivesHeading: `
     Zusatzstoff, ernährungsphysiologische Zusatzstoffe, technologische Zusatzstoffe, sensorische Zusatzstoffe`,
   analysisHeading: 'analytische Bestandteile, Analyse, Nährwerte',
-  trace: 'Spuren',
+  trace: 'Spuren, kann',
   omission: 'usw, uvm',
   and: 'und, sowie',
   or: 'oder, noch',
-  with: 'mit, in, im, davon, darunter, enthält, entspricht, entsprechend, einschließlich, inklusive, unter anderem',
+  with: `
+    mit, in, im, davon, darunter, enthält, entspricht, entsprechend, einschließlich, inklusive, unter anderem,
+    reich an`,
   consistingOf: 'bestehend aus',
   of: 'von, vom, aus',
   negation: 'ohne, kein, keinerlei, frei von, weder, Verzicht auf',
@@ -22,13 +24,17 @@ export const GRAMMAR_WORDS: GrammarWords = {
   qualifier: 'Zusatz, zugesetzt, Zugabe, künstlich, jeglich, synthetisch, chemisch',
   healthClaim: `
     gesund, Gesundheit, unterstützt, Unterstützung, fördert, stark, kräftig, Funktion, Fell, Zahn, Gelenk,
-    Immunsystem, Verdauung, glänzend, Wachstum`,
+    Immunsystem, Verdauung, glänzend, Wachstum, starke Knochen, starke Zähne, starke Muskeln, starke Abwehrkräfte,
+    starkes, starker, starken, Abwehrkraft, Erhalt, trägt, sorgt, Vitalität`,
   prose: `
     Hund, Katze, Welpe, Kätzchen, Tier, ausgewachsen, Alleinfutter, Ergänzungsfutter, Einzelfutter, Nahrung,
     ausgewogen, lecker, köstlich, Ihr, unser, wir, Sie, ist, sind, Fütterung, Empfehlung, füttern, servieren, lagern,
     aufbewahren, kühl, haltbar, siehe, Verpackung, Packung, Dose, Beutel, täglich, Tag, Gewicht, Tierarzt,
-    hergestellt, Rezeptur, Sorte, Menü, bitte, Preis, Reise, Reisen, Fischerei, Eis`,
-  abbreviation: 'mind, ca, bzw, inkl, getr, u, z',
+    hergestellt, Rezeptur, Sorte, Menü, bitte, Preis, Reise, Reisen, Fischerei, Eis, Richtwert, Bedarf, Angabe, Menge,
+    Rasse, Alter, Aktivität, Zimmertemperatur, zimmerwarm, Kühlschrank, öffnen, bereitstellen, bereitstehen, Aufdruck,
+    Hersteller, GmbH, geeignet, empfohlen, empfehlen, sollte, immer, stets, wird, werden, hat, Belohnung, Leckerli,
+    Leckerchen, Snack, Mahlzeit, Mindesthaltbarkeitsdatum, helfen`,
+  abbreviation: 'mind, ca, bzw, inkl, getr, u, z, pfl, pflanzl',
   unit: 'IE, KBE',
   descriptor: `
     der, die, das, den, dem, des, ein, als, an, auf, für, zu, zur, zum, je, pro, ander, verschieden, mindestens,
@@ -43,5 +49,14 @@ export const GRAMMAR_WORDS: GrammarWords = {
     Freiland, freilaufend, frei laufend, Weide, Haltung, hochwertig, Qualität, Lebensmittel, fein, zart, Meer, See,
     Hochsee, Ozean, atlantisch, norwegisch, neuseeländisch, deutsch, weiß, braun, rot, grün, gelb, blau, schwarz, süß,
     hart, weich, klein, jung, Garten, Acker, Feld, Wald, Bruch, Rohr, Hütten, Regenbogen, klar, Inhaltsstoff,
-    essentiell`,
+    essentiell, nach, bei, bis, auch, eigen, sonnengetrocknet, kaltgepresst, nativ, prebiotisch, präbiotisch,
+    probiotisch, wertvoll, irisch, schottisch, bayerisch, heimisch, regional, mediterran, hell, dunkel, Zellwand,
+    Zelle, Granulat, Pellet, Streifen, Würfel, Häppchen, Happen, Pastete, Ragout, Kissen, förmig, gewolft, stückig,
+    gehackt, zerkleinert, püriert, geschrotet, entölt, entrahmt, hydrothermisch, thermisch, behandelt, extrudiert,
+    rehydriert, rehydratisiert, dehydratisiert, tiefgekühlt, gehärtet, Spelz, Sprosse, Schote, Hülse, Knolle, Mus,
+    Brei, Quell, Grütze, Rund, Lang, Ur, Edel, Land, Berg, Alpen, Wiese, Bach, Fluss, Nord, Atlantik, Pazifik, Alaska,
+    Barbarie, Suppe, Kau, Gesamt, End, Beta, Brauerei, Herstellung, Erzeugung, Landwirtschaft, artgerecht, gewonnen,
+    leicht, hoch, verdaulich, schier, saftig, reichhaltig, sedimentär, organisch, Schweiz, Schweizer, Jus, warm,
+    Himalaya, Stein, ernährungsphysiologisch`,
+  denial: 'nicht',
 };

@@ -13,7 +13,8 @@ export const TOXIN_SYNONYMS: ToxinSynonyms = {
 export const INGREDIENT_WORDS: IngredientWords = {
   otherFish: `
     Barsch, Rotbarsch, Wolfsbarsch, Dorade, Brasse, Karpfen, Hecht, Zander, Wels, Aal, Sprotte, Stint, Lodde,
-    Wittling, Flunder, Seezunge, Heilbutt, Steinbutt, Saibling, Stör, Felchen, Seeteufel`,
+    Wittling, Flunder, Seezunge, Heilbutt, Steinbutt, Saibling, Stör, Felchen, Seeteufel, Rotauge, Schleie, Maräne,
+    Renke, Hai, Sandaal`,
   otherShellfish: 'Hummer, Auster, Flusskrebs, Krebs, Jakobsmuschel',
   otherMeat: 'Kamel, Esel, Krokodil, Maus',
   plant: `
@@ -29,10 +30,15 @@ export const INGREDIENT_WORDS: IngredientWords = {
     Kohlrabi, Wirsing, Salat, Kresse, Brunnenkresse, Mangold, Sellerie, Spargel, Gurke, Zucchini, Pastinake, Rettich,
     Lauch, Schnittlauch, Pilz, Gras, Klee, Schafgarbe, Schachtelhalm, Gänseblümchen, Kornblume, Enzian,
     Tausendgüldenkraut, Mistel, Birke, Linde, Melisse, Liebstöckel, Kerbel, Estragon, Bohnenkraut, Spitzwegerich,
-    Teufelskralle, Senf, Vanille, Rauch, Holz, Yucca`,
+    Teufelskralle, Senf, Vanille, Rauch, Holz, Yucca, Heu, Stroh, Ulme, Beinwell, Rhabarber, Kalmus, Rose, Malve,
+    Goldrute, Mädesüß, Labkraut, Eiche, Fichte, Hopfen, Schwarzkümmel, Pfeffer, Muskat, Kardamom, Quitte, Eberesche,
+    Vogelbeere, Vogelmiere, Rucola, Endivie, Aubergine, Radieschen, Steckrübe, Meerrettich, Ackerschachtelhalm,
+    Frauenmantel, Sonnenhut, Passionsblume, Johanniskraut, Erdmandel, Erdbeer, Kirsch, Mohn, Kanariensaat, Aloe,
+    Ginkgo, Ginseng, Acerola, Goji, Moringa, Grapefruit, Kiwi, Psyllium`,
   material: `
     Wasser, Salz, Mineral, Mineralien, Mineralstoff, Honig, Melasse, Sirup, Essig, Gelee, Soße, Sauce, Kalk, Kreide,
-    Kohle, Heilerde, Kieselerde, Kieselgur, Moor, Zellulose, Cellulose, Lignocellulose, Lignozellulose, Pollen`,
+    Kohle, Heilerde, Kieselerde, Kieselgur, Moor, Zellulose, Cellulose, Lignocellulose, Lignozellulose, Pollen, Erde,
+    Ton, Wachs`,
   sugar: 'Zucker, Karamell, Karamel, Saccharose, Glukosesirup',
   additive: `
     Vitamin, Provitamin, Spurenelement, Antioxidationsmittel, Antioxidantien, Antioxidans, Konservierungsmittel,
@@ -44,5 +50,11 @@ export const INGREDIENT_WORDS: IngredientWords = {
     Phosphor, Schwefel, Eisen, Zink, Kupfer, Mangan, Jod, Selen, Chlorid, Sulfat, Carbonat, Karbonat, Phosphat,
     Dicalcium, Tricalcium, Monocalcium, Polyphosphat, Tripolyphosphat, Oxid, Jodid, Jodat, Iodat, Selenit, Chelat,
     Citrat, Acetat, Sorbat, Hydrat, Monohydrat, Pentahydrat, Heptahydrat, wasserfrei, Gummi, Guarkernmehl, Cassia,
-    Pektin, Bentonit, Zeolith, Klinoptilolith, Pigment, Ferment`,
+    Pektin, Bentonit, Zeolith, Klinoptilolith, Pigment, Ferment, Antioxidanzien, Ammonium, Kobalt, Xylose, Dextrose,
+    Fruktose, Maltodextrin, Saccharid, Diphosphat, Pyrophosphat, Triphosphat, Hydrogencarbonat, Hydrochlorid,
+    Gluconat, Laktat, Propionat, Tetranatrium, Pentanatrium, Dinatrium, Dikalzium, Ascorbinsäure, Zitronensäure,
+    Citronensäure, Milchsäure, Apfelsäure, Hyaluronsäure, Laurinsäure, Arachidonsäure, Bakterie, Enzym, Nukleotid,
+    Tryptophan, Arginin, Threonin, Niacinamid, Riboflavin, Thiamin, Sepiolith, Montmorillonit, Johannisbrotkernmehl,
+    Xanthan, Carrageen, Darmflorastabilisator, Säureregulator, Trennmittel, Füllstoff, Polyphenol, Gentechnik, Iod,
+    Omega`,
 };

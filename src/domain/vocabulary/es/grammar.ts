@@ -15,7 +15,7 @@ export const GRAMMAR_WORDS: GrammarWords = {
   or: 'o, u, ni',
   with: `
     con, en, al, de los cuales, de las cuales, del cual, de la cual, contiene, incluye, incluido, incluyendo,
-    equivalente`,
+    equivalente, rico en`,
   consistingOf: 'compuesto por, compuesto de',
   of: 'de, del',
   negation: 'sin, no contiene, libre de, exento',
@@ -27,7 +27,8 @@ export const GRAMMAR_WORDS: GrammarWords = {
   prose: `
     perro, gato, cachorro, gatito, mascota, adulto, alimento, pienso, completo, complementario, equilibrado,
     delicioso, sabroso, tu, nuestro, es, son, este, esta, ración, servir, conservar, lugar, ver, envase, día, peso,
-    veterinario, fabricado, receta`,
+    veterinario, fabricado, receta, siempre, disposición, cantidad, diaria, recomendada, actividad, edad, temperatura,
+    consumir, lote, raza, interior`,
   abbreviation: 'mín, aprox',
   unit: 'UI',
   descriptor: `
@@ -37,5 +38,10 @@ export const GRAMMAR_WORDS: GrammarWords = {
     polvo, en polvo, extracto, concentrado, aislado, pulpa, zumo, jugo, cáscara, raíz, hoja, flor, trozo, trocito,
     croqueta, mezcla, sustancia, materia, procesado, transformado, modificado, refinado, puro, desnatado, rico,
     cerveza, cervecero, salvaje, corral, calidad, alta, mar, marino, océano, ibérico, blanco, rojo, verde, amarillo,
-    negro, azul, dulce, azucarera, rallado, esencial`,
+    negro, azul, dulce, azucarera, rallado, esencial, que, se, más, antes, final, acabado, equivale, procedente,
+    obtenido, preparado, seleccionado, extrusionado, extruido, fermentado, inactivado, purificado, hidrogenado,
+    desodorizado, estabilizado, preservado, prensado, decorticado, partido, grueso, fino, gránulo, relleno, torta,
+    cascarilla, raicilla, pipa, pared, celular, marrón, claro, oscuro, cervecería, forrajero, comestible, atlántico,
+    campero, bosque, contenido, vapor, organoléptico, aromático, mediterráneo, virgen`,
+  denial: 'no',
 };

@@ -3,13 +3,13 @@ import type { VagueTermSynonyms } from '../types';
 export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   poultry: 'pluma, molleja, menudillo',
   game: 'caza',
-  meat: 'carne, cárnico, salchicha, embutido',
+  meat: 'carne, cárnico, salchicha, embutido, morcilla, albóndiga, cecina',
   organ: `
     hígado, corazón, riñón, pulmón, bazo, tripa, callos, estómago, víscera, despojo, casquería, menudencia, órgano,
     sangre, plasma, hemoglobina, hueso, tuétano, cartílago, tráquea, cuello, carcasa, tendón, oreja, pata, pechuga,
-    muslo, músculo, lomo`,
+    muslo, músculo, lomo, chicharrón`,
   tissue: 'piel, filete',
-  animalDerivatives: 'carne y subproducto animal, carne y derivado, carne y subproducto, chicharrón',
+  animalDerivatives: 'carne y subproducto animal, carne y derivado',
   animalFat: 'sebo, manteca',
   broth: 'caldo',
   gelatine: 'gelatina, colágeno',
@@ -21,7 +21,7 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   oil: 'aceite',
   seafood: 'frutos del mar',
   fish: 'hueva',
-  flour: 'harina, salvado, sémola, malta, germen, afrecho, harinilla, tercerilla',
+  flour: 'harina',
   cereals: 'pasta, fideo',
   starch: 'almidón, fécula',
   vegetables: 'verdura, hortaliza, legumbre, leguminosa',
@@ -33,4 +33,5 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   protein: 'proteína, proteico',
   fibre: 'fibra',
   derivatives: 'subproducto, sub-producto, derivado, producto',
+  bran: 'salvado, sémola, malta, germen, afrecho, harinilla, tercerilla',
 };

@@ -14,7 +14,8 @@ export const GRAMMAR_WORDS: GrammarWords = {
   and: 'e, ed',
   or: 'o, né, oppure',
   with: `
-    con, di cui, in, al, alla, allo, ai, alle, nel, nei, nella, nelle, contiene, equivalente, pari a, corrispondente`,
+    con, di cui, in, al, alla, allo, ai, alle, nel, nei, nella, nelle, contiene, equivalente, pari a, corrispondente,
+    ricco di, ricco in`,
   consistingOf: 'composto da',
   of: 'di, d, del, della, dello, dell, dei, degli, delle, da, dal, dalla',
   negation: 'senza, non contiene, privo, nessun, nessuno',
@@ -26,7 +27,9 @@ export const GRAMMAR_WORDS: GrammarWords = {
   prose: `
     cane, gatto, cucciolo, gattino, adulto, alimento, mangime, completo, complementare, bilanciato, delizioso,
     gustoso, tuo, vostro, nostro, sono, questo, istruzioni, razione, servire, somministrare, conservare, luogo, vedi,
-    vedere, confezione, giorno, pasto, peso, veterinario, ricetta`,
+    vedere, confezione, giorno, pasto, peso, veterinario, ricetta, sempre, disposizione, ciotola, quantità,
+    giornaliera, lotto, scadenza, stabilimento, distribuito, temperatura, taglia, specie, età, preferibilmente,
+    consigli`,
   abbreviation: 'min',
   unit: 'UI',
   descriptor: `
@@ -37,5 +40,11 @@ export const GRAMMAR_WORDS: GrammarWords = {
     fiore, pezzo, pezzetto, bocconcino, crocchetta, croccantino, miscela, sostanza, trasformato, modificato,
     raffinato, purificato, puro, scremato, siero, ricco, birra, selvatico, selvaggio, qualità, alta, mare, marino,
     oceano, oceanico, azzurro, italiano, bianco, rosso, verde, giallo, nero, dolce, duro, tenero, aromatico,
-    essenziale, parzialmente`,
+    essenziale, parzialmente, che, come, più, circa, finito, ottenuto, trasformazione, estrazione, estruso, soffiato,
+    fermentato, inattivato, idrogenato, pregelatinizzato, precotto, vapore, preparato, lavorato, diliscato,
+    selezionato, certificato, granulo, filettino, straccetto, sfilaccetto, ripieno, sughetto, torta, pastazzo,
+    radicella, marrone, arancione, dorato, piccolo, alimentare, atlantico, nordico, norvegese, allevato, terra,
+    contenuto, totale, elevato, extravergine, piperita, officinale, alfa, forma, accuratamente, organolettici, sotto,
+    pinna, nello, cuticola, Pacifico, mediterraneo`,
+  denial: 'non',
 };

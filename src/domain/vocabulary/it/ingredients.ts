@@ -23,10 +23,13 @@ export const INGREDIENT_WORDS: IngredientWords = {
     cardo mariano, cicoria, carciofo, psillio, borragine, enotera, cartamo, oliva, palma, canapa, sesamo, amaranto,
     carruba, tè verde, agrume, arancia, arancio, limone, pompelmo, melograno, melagrana, pera, prugna, papaia, ananas,
     melone, fragola, lampone, mora, ribes, mandorla, latte di mandorla, castagna, broccolo, cavolo, sedano, asparago,
-    zucchina, zucchino, melanzana, fungo`,
+    zucchina, zucchino, melanzana, fungo, fieno, paglia, foraggio, scagliola, noce, nocciola, piantaggine, achillea,
+    altea, malva, melissa, lavanda, biancospino, olivello spinoso, artiglio del diavolo, chiodi di garofano, sambuco,
+    ciliegia, albicocca, pesca, fico, anguria, cetriolo, lattuga, rapa, cavolfiore, frutti di bosco, papavero,
+    pianta aromatica, pianta officinale`,
   material: `
     acqua, sale, minerale, miele, melassa, sciroppo, aceto, salsa, argilla, carbone, cellulosa, lignocellulosa`,
-  sugar: 'zucchero, caramello, saccarosio',
+  sugar: 'zucchero, caramello, saccarosio, zucchero caramellato',
   additive: `
     vitamina, oligoelemento, elementi in tracce, antiossidante, conservante, colorante, emulsionante, addensante,
     gelificante, legante, prebiotico, prebiotici, tocoferolo, glucosamina, condroitina, condroitin, destrosio,
@@ -35,5 +38,10 @@ export const INGREDIENT_WORDS: IngredientWords = {
     acido grasso, aminoacido, amminoacido, colina, biotina, niacina, folico, pantotenico, citrico, luteina,
     betacarotene, calcio, sodio, potassio, magnesio, fosforo, ferro, ferroso, zinco, rame, rameico, manganoso, iodio,
     selenio, cloruro, solfato, carbonato, fosfato, bicalcico, dicalcico, monocalcico, ossido, ioduro, iodato,
-    selenito, chelato, idrato, monoidrato, diidrato, pentaidrato, anidro, gomma`,
+    selenito, chelato, idrato, monoidrato, diidrato, pentaidrato, anidro, gomma, ammonio, cobalto, zolfo,
+    selenometionina, xilosio, glucosio, fruttosio, maltodestrina, eptaidrato, acetato, citrato, sorbato, stearato,
+    fumarato, pirofosfato, polifosfato, tripolifosfato, bicarbonato, pantotenato, tocoferile, retinile,
+    alfatocoferolo, triptofano, arginina, polifenolo, betaglucano, glucano, linoleico, ascorbico, lattico, monosodico,
+    stabilizzante, stabilizzatore, acidificante, glicole, propilenico, metilsulfonilmetano, condroitinsolfato, xilo,
+    chelato di idrolizzati proteici`,
 };

@@ -7,9 +7,9 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   organ: `
     fegato, fegatino, cuore, rene, rognone, polmone, milza, trippa, stomaco, frattaglia, interiora, organo, sangue,
     plasma, osso, midollo, cartilagine, trachea, collo, carcassa, tendine, orecchio, petto, coscia, cosce, muscolo,
-    cotenna`,
+    cotenna, ciccioli`,
   tissue: 'pelle, filetto',
-  animalDerivatives: 'carne e derivato, carne e sottoprodotto, ciccioli',
+  animalDerivatives: 'carne e derivato',
   animalFat: 'sego',
   broth: 'brodo',
   gelatine: 'gelatina, collagene',
@@ -19,7 +19,7 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   fat: 'grasso, materia grassa, sostanza grassa',
   oil: 'olio, oli',
   seafood: 'frutti di mare',
-  flour: 'farina, crusca, cruschello, semola, semolino, malto, farinaccio, farinetta, tritello, germe',
+  flour: 'farina',
   cereals: 'pasta',
   starch: 'amido, fecola',
   vegetables: 'verdura, ortaggio, ortaggi, legume, leguminosa',
@@ -31,4 +31,5 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   protein: 'proteina, proteico, proteici',
   fibre: 'fibra',
   derivatives: 'sottoprodotto, derivato, prodotto',
+  bran: 'crusca, cruschello, semola, semolino, malto, farinaccio, farinetta, tritello, germe',
 };
