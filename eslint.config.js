@@ -33,7 +33,11 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/ignore': ['node_modules'],
+      'import/internal-regex': '^@(dev)?/',
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, ...packageZones] }],
@@ -41,7 +45,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -3,7 +3,6 @@ import { fontFamilies, radii, spacing, useAppTheme } from '@/theme';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 /** Stands in for NativeDateTimePicker. Playwright fills the `date-time-input` test id, then presses Done. */
 export function BrowserDateTimePicker({
   mode,

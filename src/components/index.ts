@@ -26,12 +26,14 @@ export { useAnnouncement } from './useAnnouncement';
 export { WrapRow } from './WrapRow';
 
 export { CheckboxRow } from './forms/CheckboxRow';
+export { createTextSchema } from './forms/createTextSchema';
 export { DateField } from './forms/DateField';
 export { DateTimePicker } from './forms/DateTimePicker';
 export { DateTimePickerContext } from './forms/DateTimePickerContext';
 export { Field } from './forms/Field';
 export { FormDateField } from './forms/FormDateField';
 export { FormSegmentedControl } from './forms/FormSegmentedControl';
+export { FormSheet } from './forms/FormSheet';
 export { FormSubmitButton } from './forms/FormSubmitButton';
 export { FormTextField } from './forms/FormTextField';
 export { NativeDateTimePicker, type DateTimePickerProps } from './forms/NativeDateTimePicker';
@@ -60,3 +62,7 @@ export { useToast } from './overlays/ToastProvider';
 
 export { Mascot } from './mascot/Mascot';
 export type { MascotMood } from './mascot/mascotShapes';
+
+export { PhotoSourceSheet } from './PhotoSourceSheet';
+export { useMutationFeedback } from './useMutationFeedback';
+export { usePhotoPicker } from './usePhotoPicker';

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -11,8 +11,8 @@ function isSupportedLanguage(languageCode: string | null): languageCode is Langu
 }
 
 /** Returns the first of the phone's preferred languages that the app supports, or English. */
-export function getSystemLanguage(): Language {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
+export function getSystemLanguage(locales: Locale[]): Language {
+  const languageCodes = locales.map((locale) => locale.languageCode);
   return languageCodes.find(isSupportedLanguage) ?? 'en';
 }
 
@@ -20,7 +20,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources,
-  lng: getSystemLanguage(),
+  lng: getSystemLanguage(getLocales()),
   initAsync: false,
   // React Native renders strings as text. HTML templates escape their own values.
   interpolation: { escapeValue: false },

@@ -5,9 +5,6 @@ import '@/i18n';
 
 import { AppErrorBoundary, AppText, Button, CheckboxRow, ProgressRing, SearchField, SwitchRow, TabBar } from '..';
 
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
-jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-
 describe('Button', () => {
   it('ignores a second press while the first is pending', () => {
     const onPress = jest.fn(() => new Promise(() => undefined));

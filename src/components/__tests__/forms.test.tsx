@@ -18,9 +18,6 @@ import {
   useDiscardGuard,
 } from '..';
 
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
-jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-
 const Stack = createNativeStackNavigator();
 const SPECIES_OPTIONS = [
   { value: 'dog', label: 'Dog' },

@@ -5,9 +5,6 @@ import '@/i18n';
 
 import { AppText, OptionSheet, OverlayProvider, Sheet, TextField, useConfirm, useToast } from '..';
 
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
-jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-
 beforeEach(() => jest.useFakeTimers());
 
 describe('useToast', () => {

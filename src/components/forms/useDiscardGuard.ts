@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../overlays/ConfirmProvider';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface FormState {
   dirty: boolean;
@@ -13,18 +12,11 @@ interface FormState {
  * submitting, so an async `onSubmit` can save and then navigate away without a prompt.
  */
 export function useDiscardGuard({ dirty, isSubmitting }: FormState): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
 
   usePreventRemove(dirty && !isSubmitting, async ({ data }) => {
-    const shouldDiscard = await confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
+    const shouldDiscard = await confirmDiscard();
     if (shouldDiscard) {
       navigation.dispatch(data.action);
     }

@@ -15,8 +15,10 @@ import { household } from './household';
 import { legal } from './legal';
 import { moderation } from './moderation';
 import { pets } from './pets';
+import { photos } from './photos';
 import { products } from './products';
 import { reminders } from './reminders';
+import { scanHistory } from './scanHistory';
 import { scanner } from './scanner';
 import { submissions } from './submissions';
 import { subscription } from './subscription';
@@ -41,8 +43,10 @@ export const de = {
   legal,
   moderation,
   pets,
+  photos,
   products,
   reminders,
+  scanHistory,
   scanner,
   submissions,
   subscription,

@@ -1,3 +1,55 @@
 import type { pets as englishPets } from '../en/pets';
 
-export const pets: typeof englishPets = {};
+export const pets: typeof englishPets = {
+  newTitle: 'Neues Tier',
+  editTitle: 'Tier bearbeiten',
+  name: 'Name',
+  nameRequired: 'Gib den Namen deines Tiers ein.',
+  species: 'Hund oder Katze',
+  speciesRequired: 'Wähle Hund oder Katze.',
+  about: 'Steckbrief',
+  birthDate: 'Geburtsdatum',
+  sex: 'Geschlecht',
+  sexes: { female: 'Weiblich', male: 'Männlich', unknown: 'Offen' },
+  breed: 'Rasse',
+  chipNumber: 'Chipnummer',
+  vet: 'Tierarzt',
+  vetName: 'Praxis oder Klinik',
+  vetPhone: 'Telefon der Praxis',
+  notes: 'Notizen',
+  notesHint: 'Stehen auf der Notfallkarte.',
+  addPhoto: 'Foto hinzufügen',
+  changePhoto: 'Foto ändern',
+  saved: '{{name}} ist gespeichert',
+  delete: 'Tier löschen',
+  deleteTitle: '{{name}} löschen?',
+  deleteMessage:
+    'Allergien, Tagebuch, Erinnerungen und Gesundheitsakte werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
+  deleteSharedMessage:
+    'Allergien, Tagebuch, Erinnerungen und Gesundheitsakte werden für alle im Haushalt mitgelöscht. Das lässt sich nicht rückgängig machen.',
+  deleted: '{{name}} ist gelöscht',
+  ageYears_one: '{{count}} Jahr',
+  ageYears_other: '{{count}} Jahre',
+  ageMonths_one: '{{count}} Monat',
+  ageMonths_other: '{{count}} Monate',
+  ageWeeks_one: '{{count}} Woche',
+  ageWeeks_other: '{{count}} Wochen',
+  choosePet: 'Tier',
+  readOnly: {
+    label: 'Nur lesen',
+    title: '{{name}} ist schreibgeschützt',
+    message: 'Kostenlos lassen sich zwei Tiere bearbeiten. Nichts wird gelöscht, und Scannen geht weiter.',
+    householdMessage:
+      'Wer den Haushalt leitet, braucht Pro für mehr als zwei Tiere. Nichts wird gelöscht, und Scannen geht weiter.',
+    action: 'Pro ansehen',
+  },
+  missing: {
+    title: 'Dieses Tier ist nicht mehr da',
+    message: 'Es wurde gelöscht oder wird nicht mehr mit dir geteilt.',
+  },
+  empty: {
+    title: 'Ganz schön ruhig hier',
+    message: 'Füge deinen Hund oder deine Katze hinzu, und Plum prüft jedes Etikett.',
+    action: 'Erstes Tier hinzufügen',
+  },
+};

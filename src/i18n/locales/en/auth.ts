@@ -1,1 +1,43 @@
-export const auth = {};
+export const auth = {
+  greeting: 'Hi, I’m Plum!\nI read the small print for you.',
+  returnGreeting: 'Good to see you again!',
+  headline: 'Know what’s in the bowl.',
+  tagline: 'Scan any dog or cat food and see if it lists something your pet reacts to.',
+  sessionExpired: 'Please sign in again. Your records are still on this phone.',
+  email: 'Email address',
+  emailInvalid: 'Enter an email address like name@example.com.',
+  sendCode: 'Send me a code',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  codeTitle: 'Check your email',
+  codeMessage: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  code: 'Sign-in code',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendCountdown: 'Send a new code in {{seconds}} s',
+  codeResent: 'A new code is on its way',
+  errors: {
+    offline: 'You can’t sign in offline. Check your connection and try again.',
+    mailUnavailable: 'We couldn’t send the email. Check the address, or try again in a moment.',
+    codeIncomplete: 'Enter all 6 digits.',
+    codeIncorrect: 'That code isn’t right. Check the newest email and try again.',
+    codeExpired: 'That code has expired. Send yourself a new one.',
+    tooManyAttempts: 'That code was tried too often. Send yourself a new one.',
+  },
+  intro: {
+    hello: {
+      title: 'Hello, I’m Plum',
+      message: 'Tell me what your dog or cat reacts to, and I’ll look for it on every label, in six languages.',
+    },
+    verdicts: { title: 'One scan, one colour', message: 'If I can’t read a list, I’ll say so rather than guess.' },
+    care: {
+      title: 'Let’s find the cause',
+      message:
+        'Keep a diary, run an elimination diet and never miss a dose. I compare ingredient lists only, so your vet has the last word.',
+    },
+    red: { title: 'Red', message: 'The label names an allergen' },
+    orange: { title: 'Orange', message: 'A vague term may hide one' },
+    green: { title: 'Green', message: 'Nothing your pet reacts to is listed' },
+    start: 'Let’s go',
+  },
+};

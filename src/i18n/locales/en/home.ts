@@ -1,1 +1,17 @@
-export const home = {};
+export const home = {
+  tabs: { Pets: 'Pets', Diary: 'Diary', Scan: 'Scan', Reminders: 'Reminders', Account: 'Profile' },
+  title: 'Your pets',
+  addPet: 'Add a pet',
+  noAllergies: 'None recorded yet. Add what {{name}} reacts to.',
+  diet: 'Elimination diet',
+  dietHint: 'Find the cause',
+  health: 'Health records',
+  healthHint: 'Weight and vaccines',
+  food: 'Find a food',
+  foodHint: 'Without the allergens',
+  emergency: 'Emergency card',
+  emergencyHint: 'For sitters and clinics',
+  vetReport: 'Vet report',
+  vetReportHint: 'One PDF for the appointment',
+  scanFor: 'Scan a food for {{name}}',
+};

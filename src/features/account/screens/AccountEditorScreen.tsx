@@ -1,0 +1,3 @@
+export function AccountEditorScreen(): null {
+  return null;
+}

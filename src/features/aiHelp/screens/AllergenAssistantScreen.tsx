@@ -1,0 +1,3 @@
+export function AllergenAssistantScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DiaryEntryEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PossibleTriggersScreen(): null {
+  return null;
+}

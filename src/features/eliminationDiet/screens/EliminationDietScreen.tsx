@@ -1,0 +1,3 @@
+export function EliminationDietScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EmergencyCardScreen(): null {
+  return null;
+}

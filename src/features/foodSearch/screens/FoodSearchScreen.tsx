@@ -1,0 +1,3 @@
+export function FoodSearchScreen(): null {
+  return null;
+}

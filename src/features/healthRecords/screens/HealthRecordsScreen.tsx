@@ -1,0 +1,3 @@
+export function HealthRecordsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HouseholdScreen(): null {
+  return null;
+}

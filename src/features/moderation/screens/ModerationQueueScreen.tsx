@@ -1,0 +1,3 @@
+export function ModerationQueueScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScanResultScreen(): null {
+  return null;
+}

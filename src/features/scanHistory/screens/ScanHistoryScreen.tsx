@@ -1,0 +1,3 @@
+export function ScanHistoryScreen(): null {
+  return null;
+}

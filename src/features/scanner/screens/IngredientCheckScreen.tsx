@@ -1,0 +1,3 @@
+export function IngredientCheckScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MySubmissionsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProductSubmissionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VetReportScreen(): null {
+  return null;
+}

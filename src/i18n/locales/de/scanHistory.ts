@@ -1,0 +1,3 @@
+import type { scanHistory as englishScanHistory } from '../en/scanHistory';
+
+export const scanHistory: typeof englishScanHistory = {};

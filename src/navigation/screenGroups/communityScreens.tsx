@@ -1,0 +1,15 @@
+import { AllergenAssistantScreen } from '@/features/aiHelp/screens/AllergenAssistantScreen';
+import { ModerationQueueScreen } from '@/features/moderation/screens/ModerationQueueScreen';
+import { MySubmissionsScreen } from '@/features/submissions/screens/MySubmissionsScreen';
+import { ProductSubmissionScreen } from '@/features/submissions/screens/ProductSubmissionScreen';
+
+import { RootStack } from '../RootStack';
+
+export const communityScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="ProductSubmission" component={ProductSubmissionScreen} />
+    <RootStack.Screen name="MySubmissions" component={MySubmissionsScreen} />
+    <RootStack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+    <RootStack.Screen name="AllergenAssistant" component={AllergenAssistantScreen} />
+  </RootStack.Group>
+);

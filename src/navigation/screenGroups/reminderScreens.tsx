@@ -1,0 +1,9 @@
+import { ReminderEditorScreen } from '@/features/reminders/screens/ReminderEditorScreen';
+
+import { RootStack } from '../RootStack';
+
+export const reminderScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+  </RootStack.Group>
+);

@@ -1,0 +1,59 @@
+import type { Pet, SyncFields } from '@/domain/records';
+import { addAttachment, deleteAttachmentFiles, type PickedFile } from '@/services/database/attachments';
+import { listPetProfiles, type PetProfile, purgePetRecords } from '@/services/database/pets';
+import { RECORD_TYPES } from '@/services/database/recordRows';
+import { deleteRecord, findRecord, saveRecord } from '@/services/database/records';
+
+import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
+
+export type PetDetails = Omit<Pet, keyof SyncFields | 'ownerScope' | 'photoAttachmentId'>;
+
+interface SavePetArgument {
+  id: string;
+  details: PetDetails;
+  /** A new photo, null to remove the photo, or undefined to keep it. */
+  photo?: PickedFile | null;
+}
+
+async function savePet(
+  { id, details, photo }: SavePetArgument,
+  { database, files, userId }: EndpointContext,
+): Promise<void> {
+  const replacedPhoto = await database.runTransaction(async (transaction) => {
+    const previous = await findRecord(transaction, 'pet', id);
+    const previousPhotoId = previous?.photoAttachmentId ?? null;
+    const photoAttachmentId = photo === undefined ? previousPhotoId : (photo?.id ?? null);
+    await saveRecord(transaction, 'pet', {
+      ...details,
+      id,
+      photoAttachmentId,
+      ownerScope: previous?.ownerScope ?? { userId },
+    });
+    if (photo) await addAttachment(transaction, files, id, photo);
+
+    if (previousPhotoId === null || previousPhotoId === photoAttachmentId) return null;
+    const previousPhoto = await findRecord(transaction, 'attachment', previousPhotoId);
+    await deleteRecord(transaction, 'attachment', previousPhotoId);
+    return previousPhoto;
+  });
+  if (replacedPhoto) await deleteAttachmentFiles(files, [replacedPhoto]);
+}
+
+async function deletePet(petId: string, { database, files }: EndpointContext): Promise<void> {
+  const attachments = await database.runTransaction(async (transaction) => {
+    await deleteRecord(transaction, 'pet', petId);
+    return purgePetRecords(transaction, petId);
+  });
+  await deleteAttachmentFiles(files, attachments);
+}
+
+export const { useDeletePetMutation, useListPetsQuery, useSavePetMutation } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listPets: build.query<PetProfile[], void>({
+      queryFn: createQueryFn((_argument, { database }) => listPetProfiles(database)),
+      providesTags: ['pet', 'allergy'],
+    }),
+    savePet: build.mutation({ queryFn: createQueryFn(savePet), invalidatesTags: ['pet', 'attachment'] }),
+    deletePet: build.mutation({ queryFn: createQueryFn(deletePet), invalidatesTags: RECORD_TYPES }),
+  }),
+});

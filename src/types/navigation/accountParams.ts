@@ -1,0 +1,5 @@
+export type AccountParamList = {
+  AccountEditor: undefined;
+  Household: undefined;
+  Paywall: { reason?: 'petLimit' | 'household' | 'aiHelp' } | undefined;
+};

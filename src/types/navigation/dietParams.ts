@@ -1,0 +1,3 @@
+export type DietParamList = {
+  EliminationDiet: { petId: string };
+};

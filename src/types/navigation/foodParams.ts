@@ -1,0 +1,4 @@
+export type FoodParamList = {
+  FoodSearch: { petId: string };
+  ScanHistory: undefined;
+};

@@ -1,0 +1,5 @@
+export type HealthParamList = {
+  HealthRecords: { petId: string };
+  EmergencyCard: { petId: string };
+  VetReport: { petId: string };
+};

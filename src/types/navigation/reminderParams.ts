@@ -1,0 +1,3 @@
+export type ReminderParamList = {
+  ReminderEditor: { petId: string; reminderId?: string };
+};
