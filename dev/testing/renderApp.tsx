@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InitialState } from '@react-navigation/native';
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { AppProviders } from '@/AppProviders';
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -56,7 +56,7 @@ async function closeApp(): Promise<void> {
   if (!runningStore) return;
   const store = runningStore;
   runningStore = undefined;
-  await screen.unmountAsync();
+  await cleanupAsync();
   await findSession(store)?.close();
   store.dispatch(baseApi.util.resetApiState());
 }

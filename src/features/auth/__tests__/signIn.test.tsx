@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPet } from '@dev/testing/builders';
 import { createTestServices } from '@dev/testing/createTestServices';
@@ -17,7 +17,7 @@ async function requestCode({ user, services }, email = EMAIL) {
 
 async function signIn(app, email = EMAIL) {
   const { code } = await requestCode(app, email);
-  await app.user.paste(screen.getByLabelText('Sign-in code'), code);
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);
 }
 
 async function renderExpiredSession(pet) {
@@ -75,7 +75,7 @@ describe('sign-in', () => {
     const { code } = storedCode;
     Object.assign(storedCode, storedCodeChanges);
 
-    await app.user.paste(screen.getByLabelText('Sign-in code'), code);
+    fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -84,10 +84,10 @@ describe('sign-in', () => {
     const app = await launchApp();
     const expiredCode = await requestCode(app);
     expiredCode.expiresAt = 0;
-    await app.user.paste(screen.getByLabelText('Sign-in code'), expiredCode.code);
+    fireEvent.changeText(screen.getByLabelText('Sign-in code'), expiredCode.code);
 
     await app.user.press(await screen.findByRole('button', { name: 'Send a new code' }));
-    await app.user.paste(screen.getByLabelText('Sign-in code'), app.services.server.state.signInCodes.get(EMAIL).code);
+    fireEvent.changeText(screen.getByLabelText('Sign-in code'), app.services.server.state.signInCodes.get(EMAIL).code);
 
     expect(await screen.findByText('Hello, I’m Plum')).toBeOnTheScreen();
   });
