@@ -16,6 +16,8 @@ export default defineConfig({
     launchOptions: createLaunchOptions(),
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
+    // Without a GPU, the mascot's animation takes a whole core.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
