@@ -56,12 +56,15 @@ export function searchAllergens(typedText: string): Allergen[] {
     ...synonyms.filter(({ text }) => text === query),
     ...synonyms.filter(({ text, isLabel }) => isLabel && text.startsWith(query)),
     ...synonyms.filter((synonym) => isInflectionOf(query, synonym)),
-    ...synonyms.filter(({ text }) => text.startsWith(query) && !text.includes(' ', query.length)),
+    ...synonyms.filter(({ text }) => text.startsWith(query) && text.includes(' ') === query.includes(' ')),
     ...synonyms.filter(
       ({ text, isLabel }) => isLabel && query.length >= MIN_INFIX_QUERY_LENGTH && text.includes(query),
     ),
   ];
-  const results = matches.length > 0 ? matches : synonyms.filter(({ text }) => isApproximateMatch(query, text));
+  const results =
+    matches.length > 0
+      ? matches
+      : synonyms.filter(({ text }) => text.startsWith(query) || isApproximateMatch(query, text));
   return [...new Set(results.map(({ allergen }) => allergen))];
 }
 

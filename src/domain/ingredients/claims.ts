@@ -5,6 +5,7 @@ import {
   hasRole,
   HEADING_ROLES,
   isFood,
+  isGroupWord,
   isSource,
   isSubstance,
   ORIGIN_ROLES,
@@ -22,6 +23,8 @@ interface Enumeration {
 const OBJECT_PREFIX_ROLES: Role[] = ['qualifier', 'of', ...ORIGIN_ROLES];
 const OBJECT_SUFFIX_ROLES: Role[] = ['qualifier', ...ORIGIN_ROLES];
 const NON_SUBSTANCE_OBJECT_ROLES: Role[] = ['unknown', 'prose', 'additivesHeading', 'listHeading'];
+const CLAIM_ROLES: Role[] = ['negation', 'negationSuffix', 'trace'];
+const SUFFIX_GAP_PATTERN = /^[-\u2010\u2011]? ?$/;
 const MAX_DENIAL_DISTANCE = 3;
 const OMITTED_SUFFIX_PATTERN = /^-[\s,/]/;
 
@@ -122,21 +125,22 @@ function markPrefixNegations(segments: Segment[]): void {
   });
 }
 
-/** "wheat-free", "getreidefrei", "soja- und glutenfrei"; but not "chicken free roaming". */
+/** "wheat-free", "getreidefrei", "mais-, soja- und glutenfrei"; but not "chicken free roaming". */
 function markSuffixNegations(terms: Term[], text: string): void {
   terms.forEach((suffix, suffixIndex) => {
-    const object = terms[suffixIndex - 1];
-    const next = terms[suffixIndex + 1];
-    if (suffix.meaning.role !== 'negationSuffix' || !object || next?.start === suffix.start) return;
-    if (isDenied(terms, suffixIndex)) return;
-    const isAttached = object.start === suffix.start || text[object.end] === '-';
-    if (!isAttached && (hasLineBreakBetween(text, object, suffix) || hasRole(next, ['unknown']))) return;
+    if (suffix.meaning.role !== 'negationSuffix' || isDenied(terms, suffixIndex)) return;
+    const [object, next] = [terms[suffixIndex - 1], terms[suffixIndex + 1]];
+    if (!object || next?.start === suffix.start) return;
+    const gap = text.slice(object.end, suffix.start);
+    const describesObject =
+      next?.start === suffix.end + 1 && hasRole(next, ['unknown', 'descriptor']) && !isGroupWord(object);
+    if (!SUFFIX_GAP_PATTERN.test(gap) || (gap === ' ' && describesObject)) return;
 
     for (let index = suffixIndex - 1; index >= 0; index -= 1) {
       const term = terms[index] as Term;
       if (term.meaning.role === 'negationSuffix') break;
-      if (term.start === object.start || OMITTED_SUFFIX_PATTERN.test(text.slice(term.end, term.end + 2)))
-        term.isNegated = true;
+      const sharesSuffix = OMITTED_SUFFIX_PATTERN.test(text.slice(term.end, term.end + 2));
+      if (term.start === object.start || sharesSuffix) term.isNegated = true;
       else if (!hasRole(term, CONJUNCTION_ROLES)) break;
     }
   });
@@ -167,10 +171,13 @@ function markTraces(segments: Segment[]): void {
 
 /** Sets `isNegated` on the terms in claims of absence, and `isTrace` on those in trace statements. */
 export function markClaims(segments: Segment[], text: string): void {
-  for (const segment of segments) {
-    markSuffixNegations(segment.terms, text);
-    markSharedSuffix(segment);
-  }
+  const claims = segments.filter((segment) => containsRole(segment, CLAIM_ROLES));
+  if (claims.length === 0) return;
+  markSuffixNegations(
+    segments.flatMap(({ terms }) => terms),
+    text,
+  );
+  claims.forEach(markSharedSuffix);
   markPrefixNegations(segments);
   markTraces(segments);
 }

@@ -1,10 +1,10 @@
 import { findOwners } from './parts';
 import { resolveOrigin, resolveVagueTerm, specifiesVagueTerm } from './phrases';
 import { isNutrient } from './sections';
-import { containsRole, hasRole, isGroupWord, isSubstance, PROSE_ROLES } from './terms';
-import type { Ingredient, Mention, Segment, Term } from './types';
+import { containsRole, hasRole, isGroupWord, isSubstance, ORIGIN_ROLES, PROSE_ROLES } from './terms';
+import type { Role } from './terms';
+import type { Mention, Segment, Term } from './types';
 import type { AllergenId } from '../vocabulary/catalogue';
-import { foldPhrase } from '../vocabulary/spelling';
 import { VAGUE_TERM_IDS_BY_GROUP, VAGUE_TERMS } from '../vocabulary/vagueTerms';
 import type { VagueTermId } from '../vocabulary/vagueTerms';
 
@@ -12,7 +12,12 @@ interface Context {
   segment: Segment;
   ownersByTerm: Map<Term, Term>;
   isHealthClaim: boolean;
+  hasProseWord: boolean;
+  hasWithWord: boolean;
+  substanceCount: number;
 }
+
+const MENTION_ROLES: Role[] = ['allergen', 'vague', 'otherFish', 'otherShellfish', ...ORIGIN_ROLES];
 
 /** In prose these describe the food ("low in fat") and name no ingredient. */
 const PROSE_NOUN_IDS: VagueTermId[] = ['fat', 'oil', 'tissue', 'bran', 'flavouring'];
@@ -25,15 +30,15 @@ function getNamedAllergenId({ meaning }: Term): AllergenId | undefined {
   return meaning.role === 'allergen' ? meaning.id : undefined;
 }
 
-function isIngredientUse(id: VagueTermId, term: Term, index: number, { segment, isHealthClaim }: Context): boolean {
+/** Whether the vague term `id`, at `index` in its segment, means an ingredient there. */
+function isIngredientUse(id: VagueTermId, term: Term, index: number, context: Context): boolean {
+  const { segment, isHealthClaim, hasProseWord, hasWithWord, substanceCount } = context;
   if (VAGUE_TERMS[id].isGeneric) {
-    const isEntry = segment.section === 'list' && segment.depth === 0 && !containsRole(segment, ['prose', 'with']);
-    return isEntry && !segment.terms.some((other) => other !== term && isSubstance(other));
+    return segment.section === 'list' && segment.depth === 0 && substanceCount === 1 && !hasProseWord && !hasWithWord;
   }
   if (segment.section === 'analysis') return !isNutrient(term);
   if (isHealthClaim && HEALTH_CLAIM_NOUN_IDS.includes(id)) return hasRole(segment.terms[index - 1], ['with']);
-  const isDescription =
-    segment.section === 'prose' && containsRole(segment, PROSE_ROLES) && !containsRole(segment, ['with']);
+  const isDescription = segment.section === 'prose' && hasProseWord && !hasWithWord;
   return !(isDescription && PROSE_NOUN_IDS.includes(id));
 }
 
@@ -47,13 +52,9 @@ function findVagueTermIds(term: Term, index: number, context: Context): VagueTer
   const ownId = meaning.role === 'vague' ? meaning.id : VAGUE_TERM_IDS_BY_GROUP[meaning.id];
   if (!ownId) return [];
   const owner = context.ownersByTerm.get(term);
-  const belongsToOwner = (id: VagueTermId): boolean =>
-    owner !== undefined &&
-    VAGUE_TERMS[id].isPart === true &&
-    specifiesVagueTerm(owner, id) &&
-    !(isGroupWord(owner) && isGroupWord(term));
   return resolveVagueTerm(terms, index, ownId).filter(
-    (id) => !belongsToOwner(id) && isIngredientUse(id, term, index, context),
+    (id) =>
+      !(VAGUE_TERMS[id].isPart && specifiesVagueTerm(owner, term, id)) && isIngredientUse(id, term, index, context),
   );
 }
 
@@ -76,35 +77,22 @@ function findMentions(context: Context): Mention[] {
   return mentions;
 }
 
-function buildSearchText({ start, end, terms }: Segment, text: string): string {
-  const pieces: string[] = [];
-  let offset = start;
-  for (const term of terms.filter(({ isNegated }) => isNegated)) {
-    pieces.push(text.slice(offset, term.start));
-    offset = term.end;
-  }
-  return ` ${foldPhrase([...pieces, text.slice(offset, end)].join(' '))} `;
-}
-
-/** Finds the allergens that each segment names or may contain. */
-export function classifySegments(segments: Segment[], text: string): Ingredient[] {
+/** Sets the `mentions` of each segment: the allergens that it names or may contain. */
+export function classifySegments(segments: Segment[], text: string): void {
   const ownersByTerm = findOwners(segments, text);
   let isInHealthSentence = false;
-  return segments.map((segment) => {
+  for (const segment of segments) {
     const hasHealthWord = containsRole(segment, ['healthClaim']);
     if (segment.section !== 'prose' || segment.delimiter === 'sentenceEnd') isInHealthSentence = false;
     if (segment.section === 'prose' && hasHealthWord) isInHealthSentence = true;
-    return {
-      ...segment,
-      mentions: findMentions({
-        segment,
-        ownersByTerm,
-        isHealthClaim: isInHealthSentence || (hasHealthWord && segment.depth > 0),
-      }),
-      searchText: buildSearchText(segment, text),
-      isTrace:
-        segment.terms.some((term) => term.isTrace) && segment.terms.every((term) => term.isTrace || !isSubstance(term)),
-      isHydrolysed: segment.terms.some(({ meaning }) => meaning.id === 'hydrolysate'),
-    };
-  });
+    if (!containsRole(segment, MENTION_ROLES)) continue;
+    segment.mentions = findMentions({
+      segment,
+      ownersByTerm,
+      isHealthClaim: isInHealthSentence || (hasHealthWord && segment.depth > 0),
+      hasProseWord: containsRole(segment, PROSE_ROLES),
+      hasWithWord: containsRole(segment, ['with']),
+      substanceCount: segment.terms.filter(isSubstance).length,
+    });
+  }
 }

@@ -1,5 +1,5 @@
-import { COMPOUND_LANGUAGE_MASKS, findLemmas, getSenses } from './lexicon';
-import type { LanguageMask, Lemma } from './lexicon';
+import { COMPOUND_LANGUAGE_MASKS, findLemmas, getSenses, hasKnownPrefix } from './lexicon';
+import type { LanguageMask, Lemma } from './types';
 import type { Meaning } from '../vocabulary/types';
 
 export const MAX_COMPOUND_LENGTH = 48;
@@ -20,7 +20,7 @@ function splitInLanguage(word: string, languageMask: LanguageMask): Lemma[][] | 
   const shortestSplitsByEnd: (Lemma[][] | undefined)[] = [[]];
   for (let start = 0; start < word.length; start += 1) {
     const parts = shortestSplitsByEnd[start];
-    if (!parts) continue;
+    if (!parts || !hasKnownPrefix(word.slice(start), languageMask)) continue;
     for (let end = start + MIN_PART_LENGTH; end <= word.length; end += 1) {
       if ((shortestSplitsByEnd[end]?.length ?? Infinity) <= parts.length + 1) continue;
       const lemmas = findLemmas(word.slice(start, end), languageMask).filter((lemma) =>
@@ -41,5 +41,7 @@ export function splitCompound(word: string): Lemma[][] | undefined {
 }
 
 export function isCompoundPart(text: string): boolean {
-  return COMPOUND_LANGUAGE_MASKS.some((mask) => findLemmas(text, mask).some((lemma) => canBePart(lemma, '')));
+  return COMPOUND_LANGUAGE_MASKS.some(
+    (mask) => hasKnownPrefix(text, mask) && findLemmas(text, mask).some((lemma) => canBePart(lemma, '')),
+  );
 }

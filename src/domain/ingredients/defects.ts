@@ -1,7 +1,7 @@
 import { findRecipes, isUnrecognized, listEntries } from './lists';
 import type { IngredientList } from './lists';
 import { AMOUNT_ROLES, containsRole, hasRole, isFood, isUnknown } from './terms';
-import type { Ingredient, Label, ListDefect, Segment } from './types';
+import type { Label, ListDefect, Segment } from './types';
 
 const LEADING_ENTRY_COUNT = 3;
 const MAX_UNKNOWN_WORD_RATIO = 0.4;
@@ -39,11 +39,11 @@ function isSupportedLanguage(segments: Segment[]): boolean {
   return unknownWordCount <= Math.max(1, MAX_UNKNOWN_WORD_RATIO * wordCount) && !hasForeignWord(segments);
 }
 
-function explainMissingList(ingredients: Ingredient[], text: string): ListDefect {
+function explainMissingList(segments: Segment[], text: string): ListDefect {
   if (text === '') return 'empty';
-  const looksLikeList = ingredients.filter(isUnrecognized).length >= LEADING_ENTRY_COUNT || hasForeignWord(ingredients);
-  if (looksLikeList && !isSupportedLanguage(ingredients)) return 'unsupportedLanguage';
-  return ingredients.some(({ section }) => section === 'analysis' || section === 'additives')
+  const looksLikeList = segments.filter(isUnrecognized).length >= LEADING_ENTRY_COUNT || hasForeignWord(segments);
+  if (looksLikeList && !isSupportedLanguage(segments)) return 'unsupportedLanguage';
+  return segments.some(({ section }) => section === 'analysis' || section === 'additives')
     ? 'analysisOnly'
     : 'notAList';
 }
@@ -58,22 +58,22 @@ function startsWithAdditives(list: IngredientList): boolean {
   );
 }
 
-function hasOmission({ ingredients }: IngredientList, text: string): boolean {
-  return ingredients.some((ingredient) => {
-    const { depth, end } = ingredient;
-    if (depth === 0 && containsRole(ingredient, ['omission'])) return true;
+function hasOmission({ segments }: IngredientList, text: string): boolean {
+  return segments.some((segment) => {
+    const { depth, end } = segment;
+    if (depth === 0 && containsRole(segment, ['omission'])) return true;
     return (depth === 0 || text[end] === ')') && ELLIPSIS_PATTERN.test(text.slice(end, end + ELLIPSIS_WINDOW_LENGTH));
   });
 }
 
 /** Whether the text stops within the list: in an open bracket, after "and", or after an adjective such as "dried". */
-function isCutOff({ ingredients }: IngredientList, text: string): boolean {
-  const last = ingredients.at(-1);
+function isCutOff({ segments }: IngredientList, text: string): boolean {
+  const last = segments.at(-1);
   if (last?.end !== text.length) return false;
   if (text.lastIndexOf('(') > text.lastIndexOf(')')) return true;
   if (hasRole(last.terms.at(-1), ['and', 'or', 'with', 'of'])) return last.terms.some(isFood);
   return (
-    ingredients.length > LEADING_ENTRY_COUNT &&
+    segments.length > LEADING_ENTRY_COUNT &&
     last.delimiter === 'comma' &&
     last.terms.length === 1 &&
     hasRole(last.terms[0], ['descriptor']) &&
@@ -86,29 +86,29 @@ function hasUnrecognizedStart(list: IngredientList): boolean {
 }
 
 function findDefect(mainList: IngredientList, recipes: IngredientList[], text: string): ListDefect | null {
-  if (!isSupportedLanguage(mainList.ingredients)) return 'unsupportedLanguage';
+  if (!isSupportedLanguage(mainList.segments)) return 'unsupportedLanguage';
 
   if (startsWithAdditives(mainList)) return 'analysisOnly';
   if (isDamaged(mainList) || recipes.some(hasUnrecognizedStart)) return 'unrecognizedIngredient';
   return recipes.some((list) => hasOmission(list, text) || isCutOff(list, text)) ? 'incomplete' : null;
 }
 
-/** Finds the ingredient lists among `ingredients`, and decides whether they are understood. */
+/** Finds the ingredient lists among `segments`, and decides whether they are understood. */
 export function assessLists(
-  ingredients: Ingredient[],
+  segments: Segment[],
   text: string,
 ): Pick<Label, 'mainList' | 'unrecognizedRanges' | 'defect'> {
-  const allRecipes = findRecipes(ingredients);
+  const allRecipes = findRecipes(segments);
   // Beside a readable list, one in another language is taken for its translation.
-  const readableRecipes = allRecipes.filter((list) => isSupportedLanguage(list.ingredients));
+  const readableRecipes = allRecipes.filter((list) => isSupportedLanguage(list.segments));
   const recipes = readableRecipes.length > 0 ? readableRecipes : allRecipes;
   const mainList = recipes.find(({ hasHeading }) => hasHeading) ?? recipes[0];
-  if (!mainList) return { mainList: [], unrecognizedRanges: [], defect: explainMissingList(ingredients, text) };
+  if (!mainList) return { mainList: [], unrecognizedRanges: [], defect: explainMissingList(segments, text) };
 
   return {
-    mainList: mainList.ingredients,
+    mainList: mainList.segments,
     unrecognizedRanges: recipes
-      .flatMap((list) => list.ingredients.filter(isUnrecognized))
+      .flatMap((list) => list.segments.filter(isUnrecognized))
       .map(({ start, end }) => ({ start, end })),
     defect: findDefect(mainList, recipes, text),
   };

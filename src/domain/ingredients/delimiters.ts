@@ -1,5 +1,7 @@
+import { createSegment } from './split';
 import {
   AMOUNT_ROLES,
+  containsRole,
   hasLineBreakBetween,
   hasRole,
   HEADING_ROLES,
@@ -53,7 +55,7 @@ function splitSegment(segment: Segment, isBeforeColon: boolean, text: string): S
     const previous = terms[index - 1];
     let delimiter = previous ? findMissingDelimiter(terms, index, isBeforeColon) : segment.delimiter;
     if (previous && hasSentence && isSentenceBoundary(previous, term, text)) delimiter ??= 'sentenceEnd';
-    if (delimiter) pieces.push({ ...segment, start: term.start, terms: [], delimiter });
+    if (delimiter) pieces.push(createSegment(term, delimiter, segment.depth, segment.parent));
 
     const piece = pieces[pieces.length - 1] as Segment;
     piece.terms.push(term);
@@ -64,8 +66,11 @@ function splitSegment(segment: Segment, isBeforeColon: boolean, text: string): S
 
 /** Splits where a label's layout, and not its punctuation, set a heading or a sentence apart from the list. */
 export function restoreDelimiters(segments: Segment[], text: string): Segment[] {
-  return segments.flatMap((segment, index) => {
-    const canSplit = segment.terms.length > 1 && segment.terms.some((term) => hasRole(term, SPLITTING_ROLES));
-    return canSplit ? splitSegment(segment, segments[index + 1]?.delimiter === 'colon', text) : segment;
+  const restored: Segment[] = [];
+  segments.forEach((segment, index) => {
+    const isBeforeColon = segments[index + 1]?.delimiter === 'colon';
+    if (containsRole(segment, SPLITTING_ROLES)) restored.push(...splitSegment(segment, isBeforeColon, text));
+    else restored.push(segment);
   });
+  return restored;
 }

@@ -1,14 +1,9 @@
 import { isCompoundPart, MAX_COMPOUND_LENGTH } from './compounds';
 import { COMPOUND_LANGUAGE_MASKS, getLexicon } from './lexicon';
-import type { Sense } from './lexicon';
-import type { Guess } from './types';
+import type { Guess, GuessedSense, Sense } from './types';
 import { VOCABULARIES } from '../vocabulary';
 import { isOneEditApart, listBaseForms } from '../vocabulary/spelling';
 import type { Meaning } from '../vocabulary/types';
-
-export interface GuessedSense extends Sense {
-  guess: Guess;
-}
 
 interface Synonym extends Sense {
   text: string;
@@ -60,7 +55,7 @@ function buildIndex(): SynonymIndex {
   const index: SynonymIndex = { byPrefix: new Map(), bySuffix: new Map(), byShape: new Map() };
   getLexicon().root.children?.forEach(({ senses }, text) => {
     for (const sense of senses.filter(({ meaning }) => GUESSED_ROLES.includes(meaning.role))) {
-      const synonym = { ...sense, text };
+      const synonym = { text, meaning: sense.meaning, languageMask: sense.languageMask };
       addToIndex(index.byPrefix, text.slice(0, AFFIX_LENGTH), synonym);
       addToIndex(index.bySuffix, text.slice(-AFFIX_LENGTH), synonym);
       addToIndex(index.byShape, getShape(text), synonym);

@@ -1,21 +1,8 @@
+import type { LanguageMask, Lemma, Sense } from './types';
 import { VOCABULARIES } from '../vocabulary';
 import { FOREIGN_WORDS } from '../vocabulary/foreignWords';
 import { listBaseForms, splitWordList } from '../vocabulary/spelling';
 import type { Meaning, WordList } from '../vocabulary/types';
-
-/** A set of languages: bit `n` stands for `VOCABULARIES[n]`. */
-export type LanguageMask = number;
-
-export interface Sense {
-  meaning: Meaning;
-  languageMask: LanguageMask;
-}
-
-/** A word as the vocabulary lists it. */
-export interface Lemma {
-  text: string;
-  languageMask: LanguageMask;
-}
 
 /** A node of a trie whose edges are words. */
 export interface PhraseNode {
@@ -28,8 +15,10 @@ interface Lexicon {
   root: PhraseNode;
   /** Every word of every entry. */
   languageMasksByWord: Map<string, LanguageMask>;
+  languageMasksByPrefix: Map<string, LanguageMask>;
 }
 
+const PREFIX_LENGTH = 3;
 const ALL_LANGUAGES_MASK = ~0;
 const FOREIGN_LANGUAGE_MASK = 1 << VOCABULARIES.length;
 
@@ -57,7 +46,7 @@ function addEntries(lexicon: Lexicon, wordList: WordList, meaning: Meaning, lang
 }
 
 function buildLexicon(): Lexicon {
-  const lexicon: Lexicon = { root: { senses: [] }, languageMasksByWord: new Map() };
+  const lexicon: Lexicon = { root: { senses: [] }, languageMasksByWord: new Map(), languageMasksByPrefix: new Map() };
   const addTable = (
     table: 'allergens' | 'vagueTerms' | 'toxins' | 'words',
     createMeaning: (key: string) => object,
@@ -73,6 +62,10 @@ function buildLexicon(): Lexicon {
   addTable('toxins', (id) => ({ role: 'toxin', id }));
   addTable('words', (role) => ({ role, id: undefined }));
   addEntries(lexicon, FOREIGN_WORDS, { role: 'foreign', id: undefined }, FOREIGN_LANGUAGE_MASK);
+  for (const [word, languageMask] of lexicon.languageMasksByWord) {
+    const prefix = word.slice(0, PREFIX_LENGTH);
+    lexicon.languageMasksByPrefix.set(prefix, (lexicon.languageMasksByPrefix.get(prefix) ?? 0) | languageMask);
+  }
   return lexicon;
 }
 
@@ -86,18 +79,24 @@ export function getSenses(word: string): Sense[] {
   return getLexicon().root.children?.get(word)?.senses ?? [];
 }
 
-/** Returns the vocabulary words in `languageMask` that the folded `word` is or inflects, the exact one first. */
-export function findLemmas(word: string, languageMask: LanguageMask = ALL_LANGUAGES_MASK): Lemma[] {
+/** Returns the vocabulary words in `allowedMask` that the folded `word` is or inflects, the exact one first. */
+export function findLemmas(word: string, allowedMask: LanguageMask = ALL_LANGUAGES_MASK): Lemma[] {
   const { languageMasksByWord } = getLexicon();
-  const lemmas: Lemma[] = [];
-  const addLemma = (text: string, allowedMask: LanguageMask): void => {
-    const lemmaMask = (languageMasksByWord.get(text) ?? 0) & allowedMask;
-    if (lemmaMask !== 0) lemmas.push({ text, languageMask: lemmaMask });
-  };
-  addLemma(word, languageMask);
+  const exactMask = (languageMasksByWord.get(word) ?? 0) & allowedMask;
+  const lemmas: Lemma[] = exactMask === 0 ? [] : [{ text: word, languageMask: exactMask }];
   VOCABULARIES.forEach((vocabulary, index) => {
-    if ((languageMask & (1 << index)) === 0) return;
-    for (const baseForm of listBaseForms(word, vocabulary)) addLemma(baseForm, 1 << index);
+    const languageMask = allowedMask & (1 << index);
+    if (languageMask === 0) return;
+    for (const text of listBaseForms(word, vocabulary)) {
+      if (((languageMasksByWord.get(text) ?? 0) & languageMask) !== 0) lemmas.push({ text, languageMask });
+    }
   });
   return lemmas;
+}
+
+/** Whether a vocabulary word in `languageMask` has the same first letters as `text`. */
+export function hasKnownPrefix(text: string, languageMask: LanguageMask): boolean {
+  const { languageMasksByPrefix } = getLexicon();
+  const shortWordMask = languageMasksByPrefix.get(text.slice(0, PREFIX_LENGTH - 1)) ?? 0;
+  return ((shortWordMask | (languageMasksByPrefix.get(text.slice(0, PREFIX_LENGTH)) ?? 0)) & languageMask) !== 0;
 }

@@ -1,9 +1,7 @@
 import { MIN_STRONG_LENGTH } from './guesses';
-import { findLemmas, getLexicon, getSenses } from './lexicon';
-import type { LanguageMask, PhraseNode, Sense } from './lexicon';
-import type { Guess, Segment, Term, Token } from './types';
-import { createRoleMorpheme, getMorphemes } from './words';
-import type { Morpheme } from './words';
+import { getLexicon, getSenses } from './lexicon';
+import type { PhraseNode } from './lexicon';
+import type { Guess, LanguageMask, Morpheme, Segment, Sense, Term, Token } from './types';
 
 interface Unit {
   token: Token;
@@ -29,17 +27,10 @@ const UNKNOWN_MATCH: Match = {
   senses: [{ meaning: { role: 'unknown', id: undefined }, languageMask: 0 }],
 };
 
-const MORPHEMES_BY_SYMBOL_KIND = {
-  number: [createRoleMorpheme('number')],
-  percentage: [createRoleMorpheme('percentage')],
-  conjunction: [createRoleMorpheme('and')],
-};
-
 function createUnits({ tokens }: Segment): Unit[] {
   const units: Unit[] = [];
   for (const token of tokens) {
-    const morphemes = token.kind === 'word' ? getMorphemes(token.text) : MORPHEMES_BY_SYMBOL_KIND[token.kind];
-    for (const morpheme of morphemes) units.push({ token, morpheme });
+    for (const morpheme of token.morphemes) units.push({ token, morpheme });
   }
   return units;
 }
@@ -62,28 +53,38 @@ function matchPhrase(units: Unit[], index: number, node: PhraseNode, unitCount: 
   return longest;
 }
 
+function countVotes(units: Unit[], index: number, { languageMask }: Sense, { nearby }: LanguageEvidence): number {
+  let voteCount = (languageMask & nearby) === 0 ? 0 : 1;
+  for (let position = Math.max(0, index - CONTEXT_RADIUS); position <= index + CONTEXT_RADIUS; position += 1) {
+    if (position !== index && ((units[position]?.morpheme.languageMask ?? 0) & languageMask) !== 0) voteCount += 1;
+  }
+  return voteCount;
+}
+
+/** Tells the unit in "200 UI" and "UI/kg" from the Dutch onion. */
+function isBesideAmount(units: Unit[], index: number): boolean {
+  return units
+    .slice(Math.max(0, index - 1), index + 2)
+    .some(({ token }) => token.kind === 'number' || token.text === '/');
+}
+
 /**
  * Resolves a false friend ("wild salmon", "Wild") by the language of its neighbours. A sense that can cause a hit
  * wins a tie, and is never given up for a harmless one while its language is in use nearby.
  */
-function selectSenses(units: Unit[], index: number, senses: Sense[], { nearby }: LanguageEvidence): Sense[] {
+function selectSenses(units: Unit[], index: number, senses: Sense[], evidence: LanguageEvidence): Sense[] {
   if (senses.length === 1) return senses;
-  const neighbors = units
-    .slice(Math.max(0, index - CONTEXT_RADIUS), index + 1 + CONTEXT_RADIUS)
-    .filter((unit) => unit !== units[index]);
   const unitSense = senses.find(({ meaning }) => meaning.role === 'unit');
-  if (unitSense && neighbors.some(({ token }) => token.kind === 'number' || token.text === '/')) return [unitSense];
+  if (unitSense && isBesideAmount(units, index)) return [unitSense];
 
-  const isNearby = ({ languageMask }: Sense): boolean => (languageMask & nearby) !== 0;
-  const countVotes = (sense: Sense): number =>
-    Number(isNearby(sense)) +
-    neighbors.filter(({ morpheme }) => (morpheme.languageMask & sense.languageMask) !== 0).length;
-  const hitSenses = senses.filter((sense) => canCauseHit(sense) && (isNearby(sense) || units.length === 1));
-  const selected = (hitSenses.length > 0 ? hitSenses : senses).reduce((best, sense) =>
-    countVotes(sense) > countVotes(best) ? sense : best,
+  const hitSenses = senses.filter(
+    (sense) => canCauseHit(sense) && ((sense.languageMask & evidence.nearby) !== 0 || units.length === 1),
   );
-  // One word can name two allergens: "Hühnereiweiß" is chicken protein or egg white.
+  const selected = (hitSenses.length > 0 ? hitSenses : senses).reduce((best, sense) =>
+    countVotes(units, index, sense, evidence) > countVotes(units, index, best, evidence) ? sense : best,
+  );
   if (selected.meaning.role !== 'allergen') return [selected];
+  // One word can name two allergens: "Hühnereiweiß" is chicken protein or egg white.
   return senses.filter(
     ({ meaning, languageMask }) => meaning.role === 'allergen' && (languageMask & selected.languageMask) !== 0,
   );
@@ -91,20 +92,14 @@ function selectSenses(units: Unit[], index: number, senses: Sense[], { nearby }:
 
 /** Matches a synonym that a stray space has broken into two words, of which one is unknown: "sal mon". */
 function matchBrokenWord(first: Unit, second: Unit | undefined): Match | undefined {
-  if (!second || second.token === first.token) return undefined;
-  const [firstSenses, secondSenses] = [first.morpheme.senses, second.morpheme.senses];
-  if (
-    (firstSenses.length > 0 && secondSenses.length > 0) ||
-    firstSenses.some(canCauseHit) ||
-    secondSenses.some(canCauseHit)
-  )
-    return undefined;
+  if (second?.token.kind !== 'word' || first.token.kind !== 'word' || second.token === first.token) return undefined;
+  if (first.morpheme.senses.length > 0 && second.morpheme.senses.length > 0) return undefined;
+  if (first.morpheme.senses.some(canCauseHit) || second.morpheme.senses.some(canCauseHit)) return undefined;
   const word = first.token.text + second.token.text;
+  const senses = getSenses(word).filter(canCauseHit);
+  if (senses.length === 0) return undefined;
   const guess: Guess = { kind: 'misspelling', isWeak: word.length < MIN_STRONG_LENGTH };
-  const senses = findLemmas(word)
-    .flatMap((lemma) => getSenses(lemma.text))
-    .filter(canCauseHit);
-  return senses.length > 0 ? { unitCount: 2, senses: senses.map((sense) => ({ ...sense, guess })) } : undefined;
+  return { unitCount: 2, senses: senses.map((sense) => ({ ...sense, guess })) };
 }
 
 function matchWord(units: Unit[], index: number, { morpheme }: Unit, evidence: LanguageEvidence): Match {
@@ -136,11 +131,12 @@ function matchUnits(units: Unit[], evidence: LanguageEvidence): Term[] {
 }
 
 function detectLanguages(units: Unit[]): LanguageMask {
-  const hasOneLanguage = (mask: LanguageMask): boolean => (mask & (mask - 1)) === 0;
-  return units.reduce(
-    (mask, { morpheme }) => (hasOneLanguage(morpheme.languageMask) ? mask | morpheme.languageMask : mask),
-    0,
-  );
+  let detectedMask = 0;
+  for (const { morpheme } of units) {
+    const hasOneLanguage = (morpheme.languageMask & (morpheme.languageMask - 1)) === 0;
+    if (hasOneLanguage) detectedMask |= morpheme.languageMask;
+  }
+  return detectedMask;
 }
 
 /** Sets the `terms` of each segment. */

@@ -1,8 +1,7 @@
-import type * as EntityDecoder from 'entities/decode';
+import { decodeHTML } from 'entities/decode';
 
 import { LETTERS } from '../vocabulary/spelling';
 
-const ENTITY_PATTERN = /&#?\w{2,32};/;
 const BLOCK_TAG_PATTERN = /<\/?(?:br|p|div|li|ul|ol|tr|h[1-6])(?:\s[^<>]{0,200})?\/?>/gi;
 // Tags are listed by name, because "<chicken>" and "<1% egg, >4% beef" are not markup.
 const INLINE_TAG_PATTERN =
@@ -25,17 +24,9 @@ export function hasSeparator(line: string): boolean {
   return SEPARATOR_PATTERN.test(line.replace(BRACKET_PAIR_PATTERN, ' '));
 }
 
-/** The decoder unpacks its table when it loads, and few labels have an entity, so it loads on first use. */
-function decodeEntities(text: string): string {
-  if (!ENTITY_PATTERN.test(text)) return text;
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { decodeHTML } = require('entities/decode') as typeof EntityDecoder;
-  return decodeHTML(text);
-}
-
 /** Removes markup, and rejoins words that are hyphenated across a line break. */
 export function normalizeText(rawText: string): string {
-  return decodeEntities(rawText)
+  return decodeHTML(rawText)
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(BLOCK_TAG_PATTERN, '\n')
     .replace(INLINE_TAG_PATTERN, '')

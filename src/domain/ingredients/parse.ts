@@ -18,7 +18,8 @@ export function parseLabel(rawText: string): Label {
 
   markClaims(segments, text);
   assignSections(segments);
-  const ingredients = classifySegments(segments, text);
+  classifySegments(segments, text);
 
-  return { text, ingredients, ...assessLists(ingredients, text) };
+  const { mainList, unrecognizedRanges, defect } = assessLists(segments, text);
+  return { text, segments, mainList, unrecognizedRanges, defect };
 }

@@ -41,7 +41,9 @@ export function findOwners(segments: Segment[], text: string): Map<Term, Term> {
     if (delimiter === 'colon' && previous) enumerationOwner = subjectsBySegment.get(previous);
     if (delimiter === 'sentenceEnd' || segment.depth < (previous?.depth ?? 0)) enumerationOwner = undefined;
     if (enumerationOwner && !listsOnlyBodyParts(segment)) enumerationOwner = undefined;
-    const subject = terms.some(isOwner) ? findSubject(segment) : bracketOwner;
+    const hasOwner = terms.some(isOwner);
+    if (!hasOwner && !bracketOwner && !enumerationOwner && !compoundOwner) return;
+    const subject = hasOwner ? findSubject(segment) : bracketOwner;
     if (subject) subjectsBySegment.set(segment, subject);
 
     terms.forEach((term, termIndex) => {

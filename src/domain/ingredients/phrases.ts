@@ -57,17 +57,21 @@ function readPhraseSide(terms: Term[], index: number, step: 1 | -1): PhraseSide 
   return { modifiers, source: isOwnSource ? candidate : undefined };
 }
 
-/** Whether `term`, a source or a narrower vague term, says what the vague term `id` is made of. */
-export function specifiesVagueTerm(term: Term, id: VagueTermId): boolean {
+/** Whether `other`, a source or a narrower vague term, says what `term`, whose vague sense is `id`, is made of. */
+export function specifiesVagueTerm(other: Term | undefined, term: Term, id: VagueTermId): boolean {
+  // A group word does not specify another: "cereal gluten".
+  if (!other || (isGroupWord(term) && isGroupWord(other))) return false;
   const { specifiedBy, narrowedBy = [] } = VAGUE_TERMS[id];
-  const family = getSourceFamily(term);
-  return family ? specifiedBy.includes(family) : isVagueTerm(term, narrowedBy) && !term.isNegated;
+  const family = getSourceFamily(other);
+  return family ? specifiedBy.includes(family) : isVagueTerm(other, narrowedBy) && !other.isNegated;
+}
+
+function isLandAnimal(term: Term | undefined): boolean {
+  return term !== undefined && ['mammal', 'poultry'].includes(getSourceFamily(term) ?? '');
 }
 
 /** A conjunction joins two parts of one animal: "lamb meat and bone meal", "cœur et foie de porc". */
 function sharesSource(terms: Term[], index: number): boolean {
-  const isLandAnimal = (term: Term | undefined): boolean =>
-    term !== undefined && ['mammal', 'poultry'].includes(getSourceFamily(term) ?? '');
   if (hasRole(terms[index + 1], CONJUNCTION_ROLES) && isVagueTerm(terms[index + 2], BODY_PART_IDS)) {
     const { modifiers, source } = readPhraseSide(terms, index + 2, 1);
     if (isLandAnimal(source) && modifiers.some((modifier) => hasRole(modifier, ['of']))) return true;
@@ -86,6 +90,7 @@ function sharesSource(terms: Term[], index: number): boolean {
 /** Returns what the vague term `id` at `terms[index]` stands for in its phrase: nothing if a source makes it specific. */
 export function resolveVagueTerm(terms: Term[], index: number, id: VagueTermId): VagueTermId[] {
   const [left, right] = [readPhraseSide(terms, index, -1), readPhraseSide(terms, index, 1)];
+  const term = terms[index] as Term;
   const modifiers = [...left.modifiers, ...right.modifiers];
   const { byOrigin, isCategory } = VAGUE_TERMS[id];
   const originIds = modifiers.flatMap(({ meaning: { role } }) =>
@@ -96,13 +101,9 @@ export function resolveVagueTerm(terms: Term[], index: number, id: VagueTermId):
     // Like a category, "animal fat" takes a source only by an explicit link: "grasa animal de pollo".
     const linkedSource = hasRole(right.modifiers.at(-1), ['of']) ? right.source : undefined;
     const ids = originIds.length > 0 ? originIds : [id];
-    return ids.filter((categoryId) => !linkedSource || !specifiesVagueTerm(linkedSource, categoryId));
+    return ids.filter((categoryId) => !specifiesVagueTerm(linkedSource, term, categoryId));
   }
-  // A group word does not specify another: "cereal gluten".
-  const canSpecify = (source: Term | undefined): source is Term =>
-    source !== undefined && !(isGroupWord(terms[index] as Term) && isGroupWord(source));
-  if ([left.source, right.source, ...modifiers].filter(canSpecify).some((other) => specifiesVagueTerm(other, id)))
-    return [];
+  if ([left.source, right.source, ...modifiers].some((other) => specifiesVagueTerm(other, term, id))) return [];
   return BODY_PART_IDS.includes(id) && sharesSource(terms, index) ? [] : [id];
 }
 

@@ -42,6 +42,7 @@ function isAmountOf(id: VagueTermId, { terms }: Segment, next: Segment | undefin
 }
 
 function startsAnalysis(segment: Segment, next: Segment | undefined): boolean {
+  if (!containsRole(segment, ['constituent', 'vague'])) return false;
   const isConstituent = containsRole(segment, ['constituent']) || isAmountOf('protein', segment, next);
   // Fat can be an ingredient, so it needs a constituent after it.
   const isLeadingFat =
@@ -66,6 +67,10 @@ function startsProse(segment: Segment, next: Segment | undefined): boolean {
   );
 }
 
+function classifySentence(segment: Segment, next: Segment | undefined): Section {
+  return startsProse(segment, next) ? 'prose' : 'list';
+}
+
 function selectSection(
   current: Section,
   previous: Segment | undefined,
@@ -79,28 +84,28 @@ function selectSection(
 
   const isBeforeColon = next?.delimiter === 'colon';
   const startsSentence = segment.delimiter === 'sentenceEnd' || segment.delimiter === 'colon';
-  const classifySentence = (): Section => (startsProse(segment, next) ? 'prose' : 'list');
   switch (current) {
     case 'list':
-      return isBeforeColon || (startsSentence && !getHeadingRole(previous)) ? classifySentence() : current;
+      return isBeforeColon || (startsSentence && !getHeadingRole(previous)) ? classifySentence(segment, next) : current;
     case 'prose': {
       const followsClaim =
         previous?.terms.some(({ isNegated }) => isNegated) === true && !containsRole(previous, PROSE_ROLES);
       return startsSentence || followsClaim || isVagueTerm(segment.terms[0], ['animalDerivatives'])
-        ? classifySentence()
+        ? classifySentence(segment, next)
         : current;
     }
     case 'additives': {
-      const isOtherText = hasIngredient(segment) || containsRole(segment, PROSE_ROLES);
-      const endsAdditives =
-        (segment.delimiter === 'sentenceEnd' || isBeforeColon) && isOtherText && !containsRole(segment, ['additive']);
-      return endsAdditives && !hasRole(next?.terms[0], ['number']) ? classifySentence() : current;
+      if (segment.delimiter !== 'sentenceEnd' && !isBeforeColon) return current;
+      if (containsRole(segment, ['additive']) || hasRole(next?.terms[0], ['number'])) return current;
+      return hasIngredient(segment) || containsRole(segment, PROSE_ROLES) ? classifySentence(segment, next) : current;
     }
     case 'analysis': {
+      if (hasIngredient(segment)) return classifySentence(segment, next);
+      if (!startsSentence) return current;
       const hasAmount = containsRole(segment, AMOUNT_ROLES) || hasRole(next?.terms[0], AMOUNT_ROLES);
       const isOtherText =
         containsRole(segment, PROSE_ROLES) || (!hasAmount && isVagueTerm(segment.terms[0], ['oilsAndFats', 'starch']));
-      return hasIngredient(segment) || (startsSentence && isOtherText) ? classifySentence() : current;
+      return isOtherText ? classifySentence(segment, next) : current;
     }
   }
 }

@@ -1,5 +1,5 @@
 import { tokenizeText } from './tokenize';
-import type { Delimiter, Segment, Token } from './types';
+import type { Delimiter, Segment, TextRange, Token } from './types';
 
 /** A bracket without a partner only separates, so that it cannot swallow the rest of the list. */
 function replaceUnbalancedBrackets(items: (Token | Delimiter)[]): void {
@@ -14,7 +14,16 @@ function replaceUnbalancedBrackets(items: (Token | Delimiter)[]): void {
 /** Of consecutive delimiters, the one that is latest in this array counts. */
 const DELIMITER_PRECEDENCE: Delimiter[] = ['close', 'open', 'comma', 'sentenceEnd', 'colon'];
 
-/** Splits normalized `text` at its delimiters. Later steps set each segment's `terms` and `section`. */
+export function createSegment(
+  { start, end }: TextRange,
+  delimiter: Delimiter,
+  depth: number,
+  parent: Segment | null,
+): Segment {
+  return { start, end, delimiter, depth, parent, tokens: [], terms: [], section: 'list', mentions: [] };
+}
+
+/** Splits normalized `text` at its delimiters.  */
 export function splitSegments(text: string): Segment[] {
   const items = tokenizeText(text);
   replaceUnbalancedBrackets(items);
@@ -31,17 +40,8 @@ export function splitSegments(text: string): Segment[] {
       if (delimiter === null || DELIMITER_PRECEDENCE.indexOf(item) > DELIMITER_PRECEDENCE.indexOf(delimiter))
         delimiter = item;
     } else if (delimiter !== null) {
-      const parent = parents[parents.length - 1] ?? null;
-      current = {
-        start: item.start,
-        end: item.end,
-        tokens: [item],
-        terms: [],
-        depth: parents.length,
-        parent,
-        delimiter,
-        section: 'list',
-      };
+      current = createSegment(item, delimiter, parents.length, parents.at(-1) ?? null);
+      current.tokens.push(item);
       segments.push(current);
       delimiter = null;
     } else if (current) {

@@ -19,7 +19,10 @@ export function hasRole(term: Term | undefined, roles: Role[]): boolean {
 }
 
 export function containsRole({ terms }: Segment, roles: Role[]): boolean {
-  return terms.some((term) => hasRole(term, roles));
+  for (const { meaning } of terms) {
+    if (roles.includes(meaning.role)) return true;
+  }
+  return false;
 }
 
 export function isVagueTerm(term: Term | undefined, ids: VagueTermId[]): boolean {

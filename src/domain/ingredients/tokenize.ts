@@ -1,13 +1,13 @@
 import { getSenses } from './lexicon';
 import { hasSeparator } from './normalize';
 import type { Delimiter, Token } from './types';
-import { getMorphemes } from './words';
-import { foldText, LETTERS } from '../vocabulary/spelling';
+import { createRoleMorpheme, getWord } from './words';
+import { LETTERS } from '../vocabulary/spelling';
 
 // One digit between letters is a text recognition error, and stays in its word.
 const WORD_SOURCE = `[${LETTERS}]+(?:\\d[${LETTERS}]+)*`;
 const NUMBER_SOURCE = '\\d+(?:[.,]\\d+)*( ?%)?';
-const PUNCTUATION_SOURCE = '\\n+| [-–—] |[,;:.!?()[\\]{}&+/•·|，、；（）]';
+const PUNCTUATION_SOURCE = '\\n+| [-–—] |[,;:.!?…()[\\]{}&+/•·|，、；（）]';
 // The end of a web address only separates. As a word, "com" would be read as a damaged "corn".
 const DOMAIN_SUFFIX_SOURCE = '\\.(?:com|org)\\b';
 const TOKEN_PATTERN = new RegExp(
@@ -16,15 +16,19 @@ const TOKEN_PATTERN = new RegExp(
 );
 /** Matches either period of "u.a.", given the three characters before the period and the two after it. */
 const INITIALISM_PATTERN = /^.(?:\.[a-z]\.|[^a-z][a-z]\.[a-z]\.)/i;
-const HYPHEN_PATTERN = /^ ?-\s?$/;
+const HYPHEN_GAPS = ['-', '- ', ' -', ' - ', ' -\n'];
 
 const OPENING_BRACKETS = '([{（';
 const CLOSING_BRACKETS = ')]}）';
 const CONJUNCTION_SIGNS = '&+/';
-const SENTENCE_END_SIGNS = '.!?';
+const SENTENCE_END_SIGNS = '.!?…';
+
+const NUMBER_MORPHEMES = [createRoleMorpheme('number')];
+const PERCENTAGE_MORPHEMES = [createRoleMorpheme('percentage')];
+const CONJUNCTION_MORPHEMES = [createRoleMorpheme('and')];
 
 function isKnownWord(word: string): boolean {
-  return getMorphemes(word).every(({ senses }) => senses.length > 0);
+  return getWord(word).morphemes.every(({ senses }) => senses.length > 0);
 }
 
 /** Whether two tokens are one word: an additive's code ("E322"), or a hyphenation that lost its line break. */
@@ -32,10 +36,10 @@ function isOneWord(first: Token, second: Token, text: string): boolean {
   if (first.kind !== 'word') return false;
   if (first.end === second.start) return getSenses(first.text + second.text).length > 0;
   const gap = text.slice(first.end, second.start);
-  if (gap === ' ' || second.kind !== 'word' || !HYPHEN_PATTERN.test(gap)) return false;
+  if (second.kind !== 'word' || !HYPHEN_GAPS.includes(gap)) return false;
   const word = first.text + second.text;
   if (!isKnownWord(first.text) || !isKnownWord(second.text)) return isKnownWord(word);
-  return gap !== '-' && isKnownWord(word) && getMorphemes(word).length === 1;
+  return gap !== '-' && isKnownWord(word) && getWord(word).morphemes.length === 1;
 }
 
 function isAbbreviationPeriod(text: string, offset: number, previous: Token | undefined): boolean {
@@ -45,11 +49,17 @@ function isAbbreviationPeriod(text: string, offset: number, previous: Token | un
 }
 
 function createToken(match: RegExpExecArray): Token | undefined {
-  const [text, start] = [match[0], match.index];
+  const text = match[0];
+  const start = match.index;
   const end = start + text.length;
-  if (match[1]) return { kind: 'word', text: foldText(text), start, end };
-  if (match[2]) return { kind: match[3] ? 'percentage' : 'number', text, start, end };
-  return CONJUNCTION_SIGNS.includes(text) ? { kind: 'conjunction', text, start, end } : undefined;
+  if (match[1]) {
+    const { foldedText, morphemes } = getWord(text);
+    return { kind: 'word', text: foldedText, start, end, morphemes };
+  }
+  if (match[3]) return { kind: 'percentage', text, start, end, morphemes: PERCENTAGE_MORPHEMES };
+  if (match[2]) return { kind: 'number', text, start, end, morphemes: NUMBER_MORPHEMES };
+  if (!CONJUNCTION_SIGNS.includes(text)) return undefined;
+  return { kind: 'conjunction', text, start, end, morphemes: CONJUNCTION_MORPHEMES };
 }
 
 function getDelimiter(sign: string): Delimiter {
@@ -72,6 +82,7 @@ export function tokenizeText(text: string): (Token | Delimiter)[] {
       if (items[items.length - 1] !== previous) items.pop();
       previous.text += token.text;
       previous.end = token.end;
+      previous.morphemes = getWord(previous.text).morphemes;
     } else if (token) {
       items.push(token);
       previous = token;

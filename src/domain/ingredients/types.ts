@@ -8,10 +8,39 @@ export interface TextRange {
   end: number;
 }
 
+/** A set of languages: bit `n` stands for `VOCABULARIES[n]`. */
+export type LanguageMask = number;
+
+export interface Sense {
+  meaning: Meaning;
+  languageMask: LanguageMask;
+}
+
+/** A word as the vocabulary lists it. */
+export interface Lemma {
+  text: string;
+  languageMask: LanguageMask;
+}
+
+export interface GuessedSense extends Sense {
+  guess: Guess;
+}
+
+/** A word, or one part of a compound. */
+export interface Morpheme {
+  lemmas: Lemma[];
+  languageMask: LanguageMask;
+  /** What it means outside a phrase, the most severe meaning first. */
+  senses: Sense[];
+  /** What it may stand for, if `senses` is empty. */
+  guessedSenses: GuessedSense[];
+}
+
 export interface Token extends TextRange {
   kind: 'word' | 'number' | 'percentage' | 'conjunction';
   /** Folded. */
   text: string;
+  morphemes: Morpheme[];
 }
 
 /** How a word that is not in the vocabulary got its meaning. */
@@ -35,7 +64,7 @@ export type Delimiter = 'comma' | 'colon' | 'open' | 'close' | 'sentenceEnd';
 
 export type Section = 'list' | 'additives' | 'analysis' | 'prose';
 
-/** The text between two delimiters. */
+/** The text between two delimiters: an ingredient, a heading or a clause. Each parsing step sets its own field. */
 export interface Segment extends TextRange {
   tokens: Token[];
   terms: Term[];
@@ -46,6 +75,7 @@ export interface Segment extends TextRange {
   /** The delimiter before the segment. The first segment has `sentenceEnd`. */
   delimiter: Delimiter;
   section: Section;
+  mentions: Mention[];
 }
 
 /** Allergens that an ingredient names or may contain. */
@@ -57,20 +87,13 @@ export interface Mention {
   groupId?: AllergenId;
 }
 
-export interface Ingredient extends Segment {
-  mentions: Mention[];
-  searchText: string;
-  isTrace: boolean;
-  isHydrolysed: boolean;
-}
-
 /**
  * - `empty`: no text.
  * - `notAList`: text such as "400gr", "see packaging" or a slogan.
  * - `analysisOnly`: analytical constituents or additives without ingredients.
  * - `unsupportedLanguage`: too few words are in one of the six label languages.
- * - `unrecognizedIngredient`: one of the first three ingredients is wholly unrecognised.
- * - `incomplete`: the list says that it goes on ("...", "etc.").
+ * - `unrecognizedIngredient`: one of the first three ingredients is wholly unrecognised, or many words are damaged.
+ * - `incomplete`: the list is cut off, or says that it goes on ("...", "etc.").
  */
 export type ListDefect =
   'empty' | 'notAList' | 'analysisOnly' | 'unsupportedLanguage' | 'unrecognizedIngredient' | 'incomplete';
@@ -78,9 +101,9 @@ export type ListDefect =
 export interface Label {
   /** The text without markup, to which all ranges refer. */
   text: string;
-  ingredients: Ingredient[];
-  /** The ingredients of the main list, bracket content included. In a multipack, those of the first recipe. */
-  mainList: Ingredient[];
+  segments: Segment[];
+  /** The segments of the main list, bracket content included. In a multipack, those of the first recipe. */
+  mainList: Segment[];
   unrecognizedRanges: TextRange[];
   defect: ListDefect | null;
 }

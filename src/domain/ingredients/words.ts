@@ -1,18 +1,14 @@
 import { splitCompound } from './compounds';
 import { guessSenses } from './guesses';
-import type { GuessedSense } from './guesses';
 import { findLemmas, getSenses } from './lexicon';
-import type { LanguageMask, Lemma, Sense } from './lexicon';
+import type { Lemma, Morpheme, Sense } from './types';
+import { foldText } from '../vocabulary/spelling';
 import type { Meaning } from '../vocabulary/types';
 
-/** A word, or one part of a compound. */
-export interface Morpheme {
-  lemmas: Lemma[];
-  languageMask: LanguageMask;
-  /** What it means outside a phrase, the most severe meaning first. */
-  senses: Sense[];
-  /** What it may stand for, if `senses` is empty. */
-  guessedSenses: GuessedSense[];
+interface Word {
+  foldedText: string;
+  /** One, or one for each part of a compound. */
+  morphemes: Morpheme[];
 }
 
 const ROLES_BY_ASCENDING_SEVERITY: Meaning['role'][] = [
@@ -29,7 +25,7 @@ const TRANSLITERATED_UMLAUT_PATTERN = /([aou])e/g;
 const NON_LATIN_WORD_PATTERN = /^[\u0370-\u1cff]{3}|^[\u3040-\ud7ff]/;
 const MAX_CACHED_WORD_COUNT = 20_000;
 
-const morphemesByWord = new Map<string, Morpheme[]>();
+const wordsByPrintedText = new Map<string, Word>();
 
 function getSeverity({ meaning }: Sense): number {
   return ROLES_BY_ASCENDING_SEVERITY.indexOf(meaning.role);
@@ -75,13 +71,14 @@ function analyzeWord(word: string): Morpheme[] {
   return morphemes ?? [{ lemmas: [], languageMask: 0, senses: [], guessedSenses: guessSenses(word) }];
 }
 
-/** Returns one morpheme for the folded `word`, or one for each of its parts. The result is shared: do not change it. */
-export function getMorphemes(word: string): Morpheme[] {
-  let morphemes = morphemesByWord.get(word);
-  if (!morphemes) {
-    if (morphemesByWord.size >= MAX_CACHED_WORD_COUNT) morphemesByWord.clear();
-    morphemes = analyzeWord(word);
-    morphemesByWord.set(word, morphemes);
+/** The result is cached and shared, so it must not be changed. */
+export function getWord(printedText: string): Word {
+  let word = wordsByPrintedText.get(printedText);
+  if (!word) {
+    if (wordsByPrintedText.size >= MAX_CACHED_WORD_COUNT) wordsByPrintedText.clear();
+    const foldedText = foldText(printedText);
+    word = { foldedText, morphemes: analyzeWord(foldedText) };
+    wordsByPrintedText.set(printedText, word);
   }
-  return morphemes;
+  return word;
 }

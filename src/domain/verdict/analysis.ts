@@ -2,7 +2,8 @@ import { collectQualityFacts } from './qualityScore';
 import type { AnalyzedIngredient, Caution, FoodAnalysis, FoodInput, IngredientLocation, TextSource } from './types';
 import { coversAllergen } from '../allergens';
 import { parseLabel } from '../ingredients/parse';
-import type { Ingredient, Label, ListDefect, Mention } from '../ingredients/types';
+import { isSubstance } from '../ingredients/terms';
+import type { Label, ListDefect, Mention, Segment } from '../ingredients/types';
 import type { Species } from '../records';
 
 /** With these defects a text says nothing about the food, so a readable text in another language replaces it. */
@@ -16,7 +17,7 @@ function selectDisplayedLabel(primaryLabel: Label, otherLabels: Label[]): Label 
   );
 }
 
-function locateIngredient({ start, end }: Ingredient, label: Label, source: TextSource): IngredientLocation {
+function locateSegment({ start, end }: Segment, label: Label, source: TextSource): IngredientLocation {
   return {
     ingredient: source === 'productName' ? label.text : label.text.slice(start, end),
     range: source === 'displayText' ? { start, end } : null,
@@ -24,13 +25,35 @@ function locateIngredient({ start, end }: Ingredient, label: Label, source: Text
   };
 }
 
+function removeNegatedWords({ start, end, terms }: Segment, text: string): string {
+  let remainingText = '';
+  let offset = start;
+  for (const term of terms) {
+    if (!term.isNegated) continue;
+    remainingText += text.slice(offset, term.start);
+    offset = term.end;
+  }
+  return remainingText + text.slice(offset, end);
+}
+
+function hasHydrolysate({ terms }: Segment): boolean {
+  return terms.some(({ meaning }) => meaning.id === 'hydrolysate');
+}
+
+/** "hydrolysed chicken", "hydrolysed protein (chicken)", "chicken protein (hydrolysed)". */
+function isHydrolyzed(segment: Segment, next: Segment | undefined): boolean {
+  if (hasHydrolysate(segment) || (segment.parent && hasHydrolysate(segment.parent))) return true;
+  return next?.parent === segment && hasHydrolysate(next) && next.terms.filter(isSubstance).length === 1;
+}
+
 function analyzeIngredients(label: Label, source: TextSource): AnalyzedIngredient[] {
-  return label.ingredients.map((ingredient) => ({
-    location: locateIngredient(ingredient, label, source),
-    mentions: ingredient.mentions,
-    searchText: ingredient.searchText,
-    isTrace: ingredient.isTrace,
-    isHydrolysed: ingredient.isHydrolysed,
+  return label.segments.map((segment, index) => ({
+    location: locateSegment(segment, label, source),
+    mentions: segment.mentions,
+    searchText: removeNegatedWords(segment, label.text),
+    isTrace:
+      segment.terms.some(({ isTrace }) => isTrace) && segment.terms.every((term) => term.isTrace || !isSubstance(term)),
+    isHydrolyzed: isHydrolyzed(segment, label.segments[index + 1]),
   }));
 }
 
@@ -53,13 +76,13 @@ function analyzeName(name: string, listedIngredients: AnalyzedIngredient[]): Ana
 function findToxinCautions(labels: { label: Label; source: TextSource }[]): Caution[] {
   const cautionsByToxin = new Map<string, Caution>();
   for (const { label, source } of labels) {
-    for (const ingredient of label.ingredients) {
-      for (const { meaning, isNegated } of ingredient.terms) {
+    for (const segment of label.segments) {
+      for (const { meaning, isNegated } of segment.terms) {
         if (meaning.role !== 'toxin' || isNegated || cautionsByToxin.has(meaning.id)) continue;
         cautionsByToxin.set(meaning.id, {
           kind: 'toxicIngredient',
           toxinId: meaning.id,
-          ...locateIngredient(ingredient, label, source),
+          ...locateSegment(segment, label, source),
         });
       }
     }
@@ -77,7 +100,9 @@ export function analyzeFood({ name, species, ingredientsText, otherIngredientsTe
     { label: displayedLabel, source: 'displayText' as const },
     ...hiddenLabels.map((label) => ({ label, source: 'otherText' as const })),
   ];
-  const listedIngredients = labels.flatMap(({ label, source }) => analyzeIngredients(label, source));
+  const listedIngredients = analyzeIngredients(displayedLabel, 'displayText').concat(
+    ...hiddenLabels.map((label) => analyzeIngredients(label, 'otherText')),
+  );
 
   return {
     displayText: displayedLabel.text,

@@ -1,7 +1,15 @@
 import type { FoodAnalysis, QualityFacts, QualityLabel, QualityScore } from './types';
 import { isUnrecognized } from '../ingredients/lists';
-import { containsRole, getSourceFamily, hasRole, isFood, isSubstance, isVagueTerm } from '../ingredients/terms';
-import type { Ingredient, Label, Term } from '../ingredients/types';
+import {
+  containsRole,
+  getSourceFamily,
+  hasRole,
+  isAsserted,
+  isFood,
+  isSubstance,
+  isVagueTerm,
+} from '../ingredients/terms';
+import type { Label, Segment, Term } from '../ingredients/types';
 import { VAGUE_TERMS } from '../vocabulary/vagueTerms';
 import type { VagueTermId } from '../vocabulary/vagueTerms';
 
@@ -15,43 +23,51 @@ const MEAT_FAMILIES = ['mammal', 'poultry', 'fish'];
 const VAGUE_MEAT_IDS: VagueTermId[] = ['meat', 'organ', 'game', 'animalDerivatives', 'animalProtein'];
 const MEAT_EXTRACT_IDS: VagueTermId[] = ['fat', 'oil', 'animalFat', 'oilsAndFats', 'broth', 'flavouring', 'gelatine'];
 
-function isEntry(ingredient: Ingredient): boolean {
-  if (ingredient.depth > 0) return false;
-  const substances = ingredient.terms.filter((term) => isSubstance(term) && !term.isNegated && !term.isTrace);
-  if (substances.some(isFood) || ingredient.mentions.some(({ cause }) => cause === 'vagueTerm')) return true;
-  return (substances.length > 0 || isUnrecognized(ingredient)) && !containsRole(ingredient, ['additive']);
+function isEntry(segment: Segment): boolean {
+  if (segment.depth > 0) return false;
+  const substances = segment.terms.filter((term) => isSubstance(term) && !term.isNegated && !term.isTrace);
+  if (substances.some(isFood) || segment.mentions.some(({ cause }) => cause === 'vagueTerm')) return true;
+  return (substances.length > 0 || isUnrecognized(segment)) && !containsRole(segment, ['additive']);
 }
 
 /** Returns the terms before "with" or "in": the chicken of "chicken in broth". */
-function getMainTerms({ terms }: Ingredient): Term[] {
+function getMainTerms({ terms }: Segment): Term[] {
   const firstFoodIndex = terms.findIndex(isFood);
   const end = terms.findIndex((term, index) => index > firstFoodIndex && hasRole(term, ['with', 'negation']));
   return end === -1 ? terms : terms.slice(0, end);
 }
 
-function isMeatEntry(entry: Ingredient): boolean {
+function isMeatEntry(entry: Segment): boolean {
   const terms = getMainTerms(entry).filter(({ isNegated }) => !isNegated);
   if (terms.some((term) => isVagueTerm(term, MEAT_EXTRACT_IDS))) return false;
   const isVagueMeat = entry.mentions.some(({ vagueTermId }) => vagueTermId && VAGUE_MEAT_IDS.includes(vagueTermId));
   return isVagueMeat || terms.some((term) => MEAT_FAMILIES.includes(getSourceFamily(term) ?? ''));
 }
 
-function isVagueEntry({ mentions }: Ingredient): boolean {
+function isVagueEntry({ mentions }: Segment): boolean {
   return mentions.some(
     ({ vagueTermId, cause }) => vagueTermId && cause !== 'trace' && !VAGUE_TERMS[vagueTermId].isMinor,
   );
+}
+
+function isPercentage(term: Term): boolean {
+  return term.meaning.role === 'percentage';
+}
+
+function isSugar(term: Term): boolean {
+  return term.meaning.role === 'sugar' && isAsserted(term);
+}
+
+function getLeadingTerms({ terms }: Segment): Term[] {
+  const end = terms.findIndex((term) => hasRole(term, ['with']));
+  return end === -1 ? terms : terms.slice(0, end);
 }
 
 /**
  * Reads "beef 40%", "beef (40%)" and "meat (40%, of which 4% beef)". The amount in "meat (4% beef)" is the beef's.
  * `followers` are the ingredients between `entry` and the next entry.
  */
-function readPercentage(entry: Ingredient, followers: Ingredient[], text: string): number {
-  const isPercentage = (term: Term): boolean => hasRole(term, ['percentage']);
-  const getLeadingTerms = ({ terms }: Ingredient): Term[] => {
-    const end = terms.findIndex((term) => hasRole(term, ['with']));
-    return end === -1 ? terms : terms.slice(0, end);
-  };
+function readPercentage(entry: Segment, followers: Segment[], text: string): number {
   const amounts = followers
     .filter(({ depth }, index) => depth === 0 || index === 0)
     .map(getLeadingTerms)
@@ -61,9 +77,9 @@ function readPercentage(entry: Ingredient, followers: Ingredient[], text: string
 }
 
 function sumMeatPercentages({ mainList, text }: Label): number {
-  const entryIndexes = mainList.flatMap((ingredient, index) => (isEntry(ingredient) ? index : []));
+  const entryIndexes = mainList.flatMap((segment, index) => (isEntry(segment) ? index : []));
   const sum = entryIndexes.reduce((total, entryIndex, position) => {
-    const entry = mainList[entryIndex] as Ingredient;
+    const entry = mainList[entryIndex] as Segment;
     return isMeatEntry(entry)
       ? total + readPercentage(entry, mainList.slice(entryIndex + 1, entryIndexes[position + 1]), text)
       : total;
@@ -74,12 +90,11 @@ function sumMeatPercentages({ mainList, text }: Label): number {
 
 export function collectQualityFacts(label: Label): QualityFacts {
   const entries = label.mainList.filter(isEntry);
-  const isSugar = (term: Term): boolean => hasRole(term, ['sugar']) && !term.isNegated && !term.isTrace;
   return {
     isNamedMeatFirst: entries[0] !== undefined && isMeatEntry(entries[0]) && !isVagueEntry(entries[0]),
     meatPercentage: sumMeatPercentages(label),
     vagueEntryCount: entries.filter(isVagueEntry).length,
-    hasSugar: label.ingredients.some(
+    hasSugar: label.segments.some(
       ({ section, terms }) => (section === 'list' || section === 'additives') && terms.some(isSugar),
     ),
     entryCount: entries.length,

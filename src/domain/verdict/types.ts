@@ -25,10 +25,10 @@ export interface IngredientLocation {
 export interface AnalyzedIngredient {
   location: IngredientLocation;
   mentions: Mention[];
-  /** The folded words that are not negated, each between spaces. Free-text allergies are searched in it. */
+  /** The ingredient without its negated words. Free-text allergies are searched in it. */
   searchText: string;
   isTrace: boolean;
-  isHydrolysed: boolean;
+  isHydrolyzed: boolean;
 }
 
 export type Caution =

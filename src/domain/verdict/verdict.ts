@@ -9,9 +9,14 @@ import type {
   VerdictColor,
 } from './types';
 import { getAllergen } from '../allergens';
-import type { Allergen } from '../allergens';
+import type { Allergen, AllergenId } from '../allergens';
 import type { Mention } from '../ingredients/types';
 import { foldPhrase } from '../vocabulary/spelling';
+
+function listCoveredAllergenIds({ mentions }: AnalyzedIngredient): AllergenId[] {
+  const idLists = mentions.filter(({ cause }) => cause === 'vagueTerm').map(({ allergenIds }) => allergenIds);
+  return idLists.reduce((union, ids) => union.concat(ids.filter((id) => !union.includes(id))), []);
+}
 
 function createHit(
   ingredient: AnalyzedIngredient,
@@ -19,16 +24,18 @@ function createHit(
   listedCause: HitCause,
   mentions: Mention[],
 ): Hit {
-  const cause = ingredient.location.source === 'productName' ? 'productName' : listedCause;
-  const vagueMentions = cause === 'vagueTerm' ? ingredient.mentions.filter((mention) => mention.cause === cause) : [];
+  const { location } = ingredient;
+  const cause = location.source === 'productName' ? 'productName' : listedCause;
   return {
-    ...ingredient.location,
+    ingredient: location.ingredient,
+    range: location.range,
+    source: location.source,
     allergy,
     kind: cause === 'named' || cause === 'freeText' ? 'match' : 'possible',
     cause,
-    coveredAllergenIds: [...new Set(vagueMentions.flatMap(({ allergenIds }) => allergenIds))],
+    coveredAllergenIds: cause === 'vagueTerm' ? listCoveredAllergenIds(ingredient) : [],
     isFlavoring: cause === 'vagueTerm' && mentions.every(({ vagueTermId }) => vagueTermId === 'flavouring'),
-    isHydrolyzed: ingredient.isHydrolysed,
+    isHydrolyzed: ingredient.isHydrolyzed,
   };
 }
 
@@ -36,6 +43,7 @@ function findCatalogueHits({ ingredients }: FoodAnalysis, allergy: VerdictAllerg
   const coveredIds = new Set([allergen.id, ...allergen.memberIds]);
   const hits: Hit[] = [];
   for (const ingredient of ingredients) {
+    if (ingredient.mentions.length === 0) continue;
     const mentions = ingredient.mentions.filter(({ allergenIds }) => allergenIds.some((id) => coveredIds.has(id)));
     const decisiveMention = mentions.find(({ cause }) => cause === 'named') ?? mentions[0];
     if (decisiveMention) hits.push(createHit(ingredient, allergy, decisiveMention.cause, mentions));
@@ -45,7 +53,7 @@ function findCatalogueHits({ ingredients }: FoodAnalysis, allergy: VerdictAllerg
 
 function findFreeTextHits({ ingredients }: FoodAnalysis, allergy: VerdictAllergy, phrase: string): Hit[] {
   return ingredients
-    .filter(({ searchText }) => searchText.includes(` ${phrase} `))
+    .filter(({ searchText }) => ` ${foldPhrase(searchText)} `.includes(` ${phrase} `))
     .map((ingredient) => createHit(ingredient, allergy, ingredient.isTrace ? 'trace' : 'freeText', []));
 }
 
@@ -69,8 +77,11 @@ function removeRedundantHits(hits: Hit[]): Hit[] {
   return hits.filter((hit) => hit.source === 'displayText' || hit === severestHit);
 }
 
+function getOffset(hit: Hit): number {
+  return hit.range?.start ?? Number.MAX_SAFE_INTEGER;
+}
+
 function compareHits(first: Hit, second: Hit): number {
-  const getOffset = (hit: Hit): number => hit.range?.start ?? Number.MAX_SAFE_INTEGER;
   return Number(isMatch(second)) - Number(isMatch(first)) || getOffset(first) - getOffset(second);
 }
 

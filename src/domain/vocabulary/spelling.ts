@@ -8,6 +8,9 @@ const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const UNDECOMPOSABLE_LETTER_PATTERN = /[ßœæøłı]/g;
 const WORD_OR_NUMBER_PATTERN = new RegExp(`e\\d{3,4}|[${LETTERS}]+|\\d+`, 'g');
+const WORD_JOINER_PATTERN = /[-']/g;
+/** Shorter words list their own inflections, or "ein" would be a form of "Ei". */
+const MIN_BASE_FORM_LENGTH = 3;
 const REPLACEMENTS_BY_LETTER: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae', ø: 'o', ł: 'l', ı: 'i' };
 
 /** Lower-cases `text` and removes its accents and ligatures. */
@@ -27,17 +30,19 @@ export function foldPhrase(text: string): string {
 
 /** Returns the folded entries of `wordList`. */
 export function splitWordList(wordList: WordList): string[] {
-  return foldText(wordList)
-    .split(',')
-    .map(foldPhrase)
-    .filter((entry) => entry !== '');
+  const entries = foldText(wordList).replace(WORD_JOINER_PATTERN, ' ').split(',');
+  return entries.map((entry) => entry.trim()).filter((entry) => entry !== '');
 }
 
 /** Returns each form that the folded `word` could be an inflection of. The forms need not be real words. */
 export function listBaseForms(word: string, { inflections }: Vocabulary): string[] {
-  return inflections
-    .filter(([ending, baseEnding]) => word.endsWith(ending) && word.length - ending.length + baseEnding.length > 2)
-    .map(([ending, baseEnding]) => word.slice(0, -ending.length) + baseEnding);
+  const baseForms: string[] = [];
+  for (const { ending, baseEnding } of inflections) {
+    if (!word.endsWith(ending)) continue;
+    const baseForm = word.slice(0, -ending.length) + baseEnding;
+    if (baseForm.length >= MIN_BASE_FORM_LENGTH) baseForms.push(baseForm);
+  }
+  return baseForms;
 }
 
 /** Whether one insertion, deletion, substitution or transposition turns `first` into `second`. */

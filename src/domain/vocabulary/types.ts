@@ -72,8 +72,8 @@ export type WordRole = keyof IngredientWords | keyof GrammarWords;
 
 export interface Vocabulary {
   language: string;
-  /** Pairs of an inflected ending and the base form's ending, both folded: `['ies', 'y']`. */
-  inflections: [string, string][];
+  /** Each replaces a folded word's ending to give its base form: "ies" by "y". */
+  inflections: { ending: string; baseEnding: string }[];
   /** Whether the language writes compounds as one word. */
   hasCompounds: boolean;
   allergens: AllergenSynonyms;

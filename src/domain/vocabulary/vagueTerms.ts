@@ -104,6 +104,7 @@ export const VAGUE_TERMS: Record<VagueTermId, VagueTerm> = {
     mayContain: MEAT_AND_FISH_IDS,
     specifiedBy: ANY_SOURCE,
     narrowedBy: [...MEAT_TERMS, 'gelatine', 'starch'],
+    isPart: true,
     byOrigin: { animalOrigin: 'animalProtein', plantOrigin: 'vegetableDerivatives' },
   },
   flavouring: {

@@ -8,7 +8,7 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
     Leber, Herz, Niere, Lunge, Milz, Pansen, Magen, Blättermagen, Kutteln, Innerei, Organ, Blut, Plasma, Hämoglobin,
     Knochen, Knorpel, Luftröhre, Schlund, Kehlkopf, Strosse, Zunge, Hals, Karkasse, Sehne, Ohr, Euter, Darm, Ziemer,
     Huf, Fuß, Brust, Schenkel, Keule, Muskel, Rippe, Schwanz, Schwarte, Zwerchfell, Nase, Lefze, Rücken, Bauch,
-    Rippchen, Gurgel, Speiseröhre, Labmagen, Pankreas, Bauchspeicheldrüse, Hoden, Bries, Hirn, Kralle, Lende, Gewebe,
+    Rippchen, Gurgel, Speiseröhre, Labmagen, Pankreas, Bauchspeicheldrüse, Hoden, Hirn, Kralle, Lende, Gewebe,
     Leberwurst, Griebe, Schlachtnebenprodukt, Schlachtnebenerzeugnisse, Schlachtabfall, Grammel, Beuschel, Geschlinge`,
   tissue: 'Haut, Filet, Kopf, Mark, Abschnitt',
   animalDerivatives: 'Fleisch und tierische Nebenerzeugnisse, Fleisch und tierische Nebenprodukte, Tiermehl',

@@ -50,7 +50,7 @@ export const ALLERGEN_SYNONYMS: AllergenSynonyms = {
     curd, ghee, lactoferrin, lactalbumin, cow milk, cow's milk, goat milk, goat's milk, sheep milk, sheep's milk,
     ewe's milk, buffalo milk, goat cheese, goat's cheese, sheep cheese, sheep's cheese, goat yogurt, goat yoghurt,
     bovine colostrum, cheese rind, bovine casein, bovine milk, yak milk, yak cheese, creme, mascarpone, feta, skyr,
-    quark, paneer, halloumi, brie, camembert, stilton, custard, lactoglobulin`,
+    quark, paneer, halloumi, camembert, stilton, custard, lactoglobulin`,
   insect: `
     insect, insects, larva, larvae, mealworm, cricket, black soldier fly, hermetia illucens, hermetia,
     tenebrio molitor, silkworm, grub, locust, grasshopper, buffalo worm`,

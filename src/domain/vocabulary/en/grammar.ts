@@ -41,7 +41,7 @@ export const GRAMMAR_WORDS: GrammarWords = {
     ensure, drinking, opened, opening, before, after, age, breed, size, life, month, nutrition, recommended, amount,
     veterinary, company, Ltd, Inc, contact, reward, directions, lovers, flavours may vary, production, pedigree,
     allergen, allergy, hypoallergenic, main ingredients, key ingredients, times, refrigerator, profile, table, indoor,
-    meet, date, full of`,
+    meet, date, full of, low in, read more`,
   abbreviation: 'min, max, approx, incl, vit',
   unit: 'g, kg, mg, mcg, µg, ug, gr, ml, IU, kcal, kJ, MJ, CFU, ppm, oz, lb, gram, lbs',
   descriptor: `

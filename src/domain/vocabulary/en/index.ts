@@ -7,9 +7,9 @@ import { VAGUE_TERM_SYNONYMS } from './vagueTerms';
 export const ENGLISH: Vocabulary = {
   language: 'en',
   inflections: [
-    ['s', ''],
-    ['es', ''],
-    ['ies', 'y'],
+    { ending: 's', baseEnding: '' },
+    { ending: 'es', baseEnding: '' },
+    { ending: 'ies', baseEnding: 'y' },
   ],
   hasCompounds: true,
   allergens: ALLERGEN_SYNONYMS,

@@ -3,7 +3,7 @@ import type { VagueTermSynonyms } from '../types';
 export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   poultry: 'feather, bird, giblet, gizzard, wing',
   game: 'game',
-  meat: 'meat, sausage, jerky, steak, mince, meatball, salami, burger, frankfurter, hamburger, meatloaf, kebab, meaty',
+  meat: 'meat, sausage, jerky, steak, mince, meatball, burger, frankfurter, hamburger, meatloaf, kebab, meaty',
   organ: `
     liver, heart, kidney, lung, spleen, tripe, stomach, offal, organ, viscera, blood, plasma, haemoglobin, hemoglobin,
     bone, marrow, marrowbone, cartilage, trachea, gullet, tongue, neck, carcass, frame, tendon, sinew, hide, rawhide,

@@ -7,11 +7,11 @@ import { VAGUE_TERM_SYNONYMS } from './vagueTerms';
 export const SPANISH: Vocabulary = {
   language: 'es',
   inflections: [
-    ['s', ''],
-    ['es', ''],
-    ['a', 'o'],
-    ['as', 'o'],
-    ['ces', 'z'],
+    { ending: 's', baseEnding: '' },
+    { ending: 'es', baseEnding: '' },
+    { ending: 'a', baseEnding: 'o' },
+    { ending: 'as', baseEnding: 'o' },
+    { ending: 'ces', baseEnding: 'z' },
   ],
   hasCompounds: false,
   allergens: ALLERGEN_SYNONYMS,

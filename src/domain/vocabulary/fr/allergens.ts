@@ -47,7 +47,7 @@ export const ALLERGEN_SYNONYMS: AllergenSynonyms = {
     lait, laitier, laitière, laiterie, laitage, lactosérum, caséine, caséinate, fromage, yaourt, yogourt, lactose,
     colostrum, crème, beurre, babeurre, emmental, parmesan, lait de vache, lait de chèvre, lait de brebis,
     fromage de chèvre, fromage de brebis, yaourt de brebis, colostrum bovin, caséine bovine, lactoprotéine,
-    protéine lactique, gruyère, comté, chantilly, faisselle, caillé de lait`,
+    protéine lactique, gruyère, comté, chantilly, faisselle, caillé de lait, brie`,
   insect: 'insecte, larve, ver de farine, grillon, mouche soldat',
   grain: 'céréale, céréalier',
   gluten: 'gluten',

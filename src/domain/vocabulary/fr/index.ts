@@ -7,11 +7,11 @@ import { VAGUE_TERM_SYNONYMS } from './vagueTerms';
 export const FRENCH: Vocabulary = {
   language: 'fr',
   inflections: [
-    ['s', ''],
-    ['x', ''],
-    ['e', ''],
-    ['es', ''],
-    ['aux', 'al'],
+    { ending: 's', baseEnding: '' },
+    { ending: 'x', baseEnding: '' },
+    { ending: 'e', baseEnding: '' },
+    { ending: 'es', baseEnding: '' },
+    { ending: 'aux', baseEnding: 'al' },
   ],
   hasCompounds: false,
   allergens: ALLERGEN_SYNONYMS,

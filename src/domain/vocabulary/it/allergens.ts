@@ -3,7 +3,7 @@ import type { AllergenSynonyms } from '../types';
 export const ALLERGEN_SYNONYMS: AllergenSynonyms = {
   beef: 'manzo, vitello, vitellone, bovino, bue, buoi, vacca, mucca, chianina, scottona, fassona, bresaola',
   lamb: 'agnello, pecora, montone, ovino, abbacchio',
-  pork: 'maiale, suino, prosciutto, pancetta, lardo, strutto, cinghiale, mortadella, salame, guanciale, porchetta',
+  pork: 'maiale, suino, prosciutto, pancetta, lardo, strutto, cinghiale, mortadella, guanciale, porchetta',
   goat: 'capra, capretto, caprino',
   horse: 'cavallo, equino, puledro',
   rabbit: 'coniglio, conigli, lepre',

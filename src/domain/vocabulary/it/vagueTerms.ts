@@ -3,7 +3,7 @@ import type { VagueTermSynonyms } from '../types';
 export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   poultry: 'piuma, ventriglio, ventrigli, durello',
   game: 'selvaggina, cacciagione',
-  meat: 'carne, salsiccia, würstel',
+  meat: 'carne, salsiccia, würstel, salame',
   organ: `
     fegato, fegatino, cuore, rene, rognone, polmone, milza, trippa, stomaco, frattaglia, interiora, organo, sangue,
     plasma, osso, midollo, cartilagine, trachea, collo, carcassa, tendine, orecchio, petto, coscia, cosce, muscolo,

@@ -1,0 +1,125 @@
+import { analyzeFood } from '..';
+import { checkFood, getColor } from './builders';
+
+describe.each([
+  ['empty', ['', ' \n ', '<p></p>']],
+  [
+    'notAList',
+    [
+      '400gr',
+      'see packaging',
+      'Ingredients:',
+      'Ingredients: see back of pack',
+      '100% natural',
+      'Salmon flavour',
+      'Lamb & Rice 2kg',
+      'Delicious lamb and rice dinner for adult dogs',
+      'Made with real lamb, rice, carrots and peas',
+      'Reich an Lamm, mit Reis',
+      'Croquettes au saumon',
+      'Salmon, grain free, hypoallergenic',
+      'Contains: milk, soy',
+      'May contain traces of soy.',
+      'Varieties: salmon, tuna, cod',
+      'Water, minerals',
+    ],
+  ],
+  [
+    'analysisOnly',
+    [
+      'Crude protein 32%, crude fat 14%, calcium 1.2%',
+      'Protein 10%, fat 5%',
+      'Additives: vitamin A 1000 IU, rosemary extract',
+      'Vitamin A, taurine, zinc sulphate, rosemary extract',
+    ],
+  ],
+  [
+    'unsupportedLanguage',
+    [
+      'kurczak, ryż, olej z łososia',
+      'курица, рис, морковь',
+      'Arroz, batata, sal, frango',
+      'Lam, ris, majs, kylling',
+      'Lamb, rice, carrots, 鶏肉',
+    ],
+  ],
+  [
+    'unrecognizedIngredient',
+    [
+      'Zorblax, rice, minerals',
+      'Lamb, rice, dried zorblax, minerals',
+      'Zorblax and rice, carrots, minerals',
+      'Recipe 1: lamb, rice, minerals. Recipe 2: zorblax, rice, carrots, minerals.',
+      'Dried lamb, brown rice, dried carrots, sea salt, xqa, xqb, xqc, xqd, xqe, minerals',
+    ],
+  ],
+  [
+    'incomplete',
+    [
+      'Lamb, rice, carrots, ...',
+      'Lamb, rice, carrots… read more',
+      'Lamb, rice, carrots, etc.',
+      'Lamb, rice, carrots and',
+      'Lamb, rice, carrots, dried',
+      'Lamb, rice, vitamins (vitamin E, niac',
+    ],
+  ],
+])('the reason %s', (expectedReason, texts) => {
+  it.each(texts)('is given for %j', (text) => {
+    expect(checkFood(text, 'chicken')).toMatchObject({ color: 'unknown', unknownReason: expectedReason });
+  });
+});
+
+describe('an allergen id that the catalogue lacks', () => {
+  it.each(['unicorn', 'constructor'])('rules out a green: %s', (allergenId) => {
+    expect(checkFood('Salmon, rice', 'chicken', allergenId)).toMatchObject({
+      color: 'unknown',
+      unknownReason: 'unknownAllergen',
+    });
+  });
+
+  it("does not hide another allergy's hit", () => {
+    expect(checkFood('Salmon, rice', 'rice', 'unicorn')).toMatchObject({ color: 'red', unknownReason: null });
+  });
+});
+
+describe('a list that is not understood', () => {
+  it.each([
+    ['Zorblax, quux, chicken', 'red'],
+    ['Zorblax, quux, poultry', 'orange'],
+  ])('keeps the hit of "%s"', (text, expectedColor) => {
+    expect(getColor(text, 'chicken')).toBe(expectedColor);
+  });
+});
+
+describe('an understood list', () => {
+  it.each([
+    'Salmon, rice',
+    'Salmon and rice',
+    'Peau de bœuf',
+    '100% beef. Store in a cool place.',
+    'Complete food for adult dogs. Lamb, rice, minerals.',
+    'Acme Gold - for cats. Composition: lamb, rice',
+    'Sans céréales, agneau 40%, pois, minéraux',
+    'Agneau*, riz*, minéraux. *Ingrédients naturels',
+    'Émincés au saumon, aux carottes et aux pois : saumon 40%, carottes, minéraux',
+    'Ingredients: lamb, rice, minerals. Skład: jagnięcina, ryż, minerały.',
+  ])('is green: "%s"', (text) => {
+    expect(getColor(text, 'chicken')).toBe('green');
+  });
+
+  it('is green with an unrecognised ingredient after the third', () => {
+    expect(getColor('Lamb, rice, carrots, dried zorblax, salt', 'chicken')).toBe('green');
+  });
+
+  it('marks its unrecognised ingredients', () => {
+    const { displayText, unrecognizedRanges } = analyzeFood({
+      ingredientsText: 'Lamb, rice, herbs (quux, mint), dried zorblax, salt',
+    });
+
+    expect(unrecognizedRanges.map(({ start, end }) => displayText.slice(start, end))).toEqual([
+      'quux',
+      'dried zorblax',
+    ]);
+  });
+});
