@@ -1,3 +1,4 @@
+import { SavedFoodsScreen } from '@/features/products/screens/SavedFoodsScreen';
 import { ScanResultScreen } from '@/features/products/screens/ScanResultScreen';
 import { IngredientCheckScreen } from '@/features/scanner/screens/IngredientCheckScreen';
 import { ScannerScreen } from '@/features/scanner/screens/ScannerScreen';
@@ -9,5 +10,6 @@ export const scanScreens = (
     <RootStack.Screen name="Scanner" component={ScannerScreen} />
     <RootStack.Screen name="IngredientCheck" component={IngredientCheckScreen} />
     <RootStack.Screen name="ScanResult" component={ScanResultScreen} />
+    <RootStack.Screen name="SavedFoods" component={SavedFoodsScreen} />
   </RootStack.Group>
 );

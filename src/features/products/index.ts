@@ -1,0 +1,2 @@
+export { createBarcodeSchema } from './utils/createBarcodeSchema';
+export { describeVerdict, type VerdictDescription } from './utils/describeVerdict';

@@ -1,0 +1,3 @@
+export function SavedFoodsScreen(): null {
+  return null;
+}
