@@ -2,6 +2,7 @@ import type { products as englishProducts } from '../en/products';
 
 export const products: typeof englishProducts = {
   more: '{{count}} weitere',
+  scanNext: 'Weiter',
   barcode: {
     label: 'Barcode',
     required: 'Gib die Ziffern unter den Strichen ein.',

@@ -1,3 +1,3 @@
 import type { scanner as englishScanner } from '../en/scanner';
 
-export const scanner: typeof englishScanner = {};
+export const scanner: typeof englishScanner = { typeBarcode: 'Barcode eintippen', checkBarcode: 'Futter prüfen' };

@@ -1,5 +1,6 @@
 export const products = {
   more: '{{count}} more',
+  scanNext: 'Scan next',
   barcode: {
     label: 'Barcode',
     required: 'Enter the digits under the bars.',

@@ -1,1 +1,1 @@
-export const scanner = {};
+export const scanner = { typeBarcode: 'Type the barcode', checkBarcode: 'Check this food' };
