@@ -1,0 +1,1 @@
+export { convertFromKg, formatWeight } from './utils/weights';

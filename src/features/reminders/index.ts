@@ -1,0 +1,2 @@
+export { useCurrentMedications } from './hooks/useCurrentMedications';
+export { formatSchedule } from './utils/formatSchedule';
