@@ -4,13 +4,22 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useAppTheme } from '@/theme';
 
 import { SheetOpenContext } from './SheetOpenContext';
+import { ToastDismissalContext } from './ToastProvider';
 
 // The library's own backdrop, background and handle have untranslated accessibility labels.
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -58,6 +67,9 @@ export function SheetModal({ onClose, isContentDraggable, children }: SheetModal
   const isOpenRef = useRef(true);
   const { height: windowHeight } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + spacing.lg;
+  const dismissToast = useContext(ToastDismissalContext);
+
+  useEffect(() => dismissToast?.(), [dismissToast]);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();

@@ -22,6 +22,9 @@ const ToastContext = createContext<ShowToast | null>(null);
 /** The focused Screen reports its tab bar and footer heights here, so that a toast is placed above both. */
 export const ToastAnchorContext = createContext<((anchor: ToastAnchor) => void) | null>(null);
 
+/** A sheet dismisses the current toast when it opens, because the toast would cover its button. */
+export const ToastDismissalContext = createContext<(() => void) | null>(null);
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<{ id: number; options: ToastOptions } | null>(null);
   const [{ windowOffset, footerHeight }, setAnchor] = useState<ToastAnchor>({ windowOffset: 0, footerHeight: 0 });
@@ -34,6 +37,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     }
     setToast((previous) => ({ id: (previous?.id ?? 0) + 1, options: { ...options, tone } }));
   }, []);
+
+  const dismissToast = useCallback(() => setToast(null), []);
 
   useEffect(() => {
     if (!toast) {
@@ -49,7 +54,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      <ToastAnchorContext value={setAnchor}>{children}</ToastAnchorContext>
+      <ToastAnchorContext value={setAnchor}>
+        <ToastDismissalContext value={dismissToast}>{children}</ToastDismissalContext>
+      </ToastAnchorContext>
       {toast && (
         <KeyboardStickyView
           offset={{ opened: windowOffset }}
@@ -58,7 +65,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
             { bottom: windowOffset + footerHeight + spacing.md, pointerEvents: toast.options.onUndo ? 'auto' : 'none' },
           ]}
         >
-          <Toast key={toast.id} {...toast.options} onDismiss={() => setToast(null)} />
+          <Toast key={toast.id} {...toast.options} onDismiss={dismissToast} />
         </KeyboardStickyView>
       )}
     </ToastContext>
