@@ -38,6 +38,24 @@ describe('useToast', () => {
     expect(screen.getByRole('status')).toHaveTextContent('Copied');
   });
 
+  it('hides the toast when a sheet opens', () => {
+    function ToastWithSheet({ isSheetVisible }) {
+      const showToast = useToast();
+      return (
+        <>
+          <AppText onPress={() => showToast({ message: 'Saved' })}>Save</AppText>
+          <Sheet title="Note" isVisible={isSheetVisible} onClose={jest.fn()} />
+        </>
+      );
+    }
+    render(<ToastWithSheet isSheetVisible={false} />, { wrapper: OverlayProvider });
+    fireEvent.press(screen.getByText('Save'));
+
+    screen.rerender(<ToastWithSheet isSheetVisible />);
+
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+
   it('calls onUndo and closes', () => {
     const onUndo = jest.fn();
     renderToast({ message: 'Deleted', onUndo });
