@@ -1,36 +1,75 @@
-import type { AllergenId } from '@/domain/allergens';
+import type { DiaryEntry } from '@/domain/records';
+import { createTriggerReport, listDiaryAllergenIds, type TriggerQuery } from '@/services/database/diaryAllergens';
 import {
+  DIARY_PAGE_SIZE,
+  type DiaryCursor,
   type DiaryRange,
   listBadDiaryEntries,
   listDiaryEntries,
-  listDiaryFoods,
+  listDiaryPage,
+  listRecentFoods,
 } from '@/services/database/diaryEntries';
-import { listNamedAllergenIds } from '@/services/database/foodInputs';
+import { deleteRecord, findRecord, type RecordDraft, saveRecord } from '@/services/database/records';
 
-import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
+import { baseApi, createQueryFn } from './baseApi';
 
-async function listDiaryAllergenIds(petId: string, { database }: EndpointContext): Promise<AllergenId[]> {
-  const foods = await listDiaryFoods(database, petId);
-  const allergenIds = await Promise.all(foods.map((food) => listNamedAllergenIds(database, food)));
-  return [...new Set(allergenIds.flat())];
-}
+const DIARY_FOOD_TAGS = ['diaryEntry', 'product', 'personalFood'] as const;
 
-export const { useListBadDiaryEntriesQuery, useListDiaryAllergenIdsQuery, useListDiaryEntriesQuery } =
-  baseApi.injectEndpoints({
-    endpoints: (build) => ({
-      listDiaryEntries: build.query({
-        queryFn: createQueryFn((range: DiaryRange, { database }) => listDiaryEntries(database, range)),
-        providesTags: ['diaryEntry'],
-      }),
-      listBadDiaryEntries: build.query({
-        queryFn: createQueryFn((range: Omit<DiaryRange, 'endDate'>, { database }) =>
-          listBadDiaryEntries(database, range),
-        ),
-        providesTags: ['diaryEntry'],
-      }),
-      listDiaryAllergenIds: build.query({
-        queryFn: createQueryFn(listDiaryAllergenIds),
-        providesTags: ['diaryEntry', 'product', 'personalFood'],
-      }),
+export const {
+  useDeleteDiaryEntryMutation,
+  useGetDiaryEntrySnapshotQuery,
+  useGetTriggerReportQuery,
+  useListBadDiaryEntriesQuery,
+  useListDiaryAllergenIdsQuery,
+  useListDiaryEntriesQuery,
+  useListDiaryPagesInfiniteQuery,
+  useListRecentFoodsQuery,
+  useSaveDiaryEntryMutation,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listDiaryPages: build.infiniteQuery<DiaryEntry[], string, DiaryCursor | null>({
+      queryFn: createQueryFn(({ queryArg, pageParam }, { database }) => listDiaryPage(database, queryArg, pageParam)),
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page[DIARY_PAGE_SIZE - 1] },
+      providesTags: ['diaryEntry'],
     }),
-  });
+    listDiaryEntries: build.query({
+      queryFn: createQueryFn((range: DiaryRange, { database }) => listDiaryEntries(database, range)),
+      providesTags: ['diaryEntry'],
+    }),
+    listBadDiaryEntries: build.query({
+      queryFn: createQueryFn((range: Omit<DiaryRange, 'endDate'>, { database }) =>
+        listBadDiaryEntries(database, range),
+      ),
+      providesTags: ['diaryEntry'],
+    }),
+    listRecentFoods: build.query({
+      queryFn: createQueryFn((petId: string, { database }) => listRecentFoods(database, petId)),
+      providesTags: ['diaryEntry'],
+    }),
+    listDiaryAllergenIds: build.query({
+      queryFn: createQueryFn((petId: string, { database }) => listDiaryAllergenIds(database, petId)),
+      providesTags: DIARY_FOOD_TAGS,
+    }),
+    getTriggerReport: build.query({
+      queryFn: createQueryFn((query: TriggerQuery, { database }) => createTriggerReport(database, query)),
+      providesTags: DIARY_FOOD_TAGS,
+    }),
+    /** Has no tag, so an open form keeps its input when sync changes or deletes the entry. */
+    getDiaryEntrySnapshot: build.query({
+      queryFn: createQueryFn((entryId: string, { database }) => findRecord(database, 'diaryEntry', entryId)),
+      keepUnusedDataFor: 0,
+    }),
+    saveDiaryEntry: build.mutation({
+      queryFn: createQueryFn((entry: RecordDraft<'diaryEntry'>, { database }) =>
+        database.runTransaction((transaction) => saveRecord(transaction, 'diaryEntry', entry)),
+      ),
+      invalidatesTags: ['diaryEntry'],
+    }),
+    deleteDiaryEntry: build.mutation({
+      queryFn: createQueryFn((entryId: string, { database }) =>
+        database.runTransaction((transaction) => deleteRecord(transaction, 'diaryEntry', entryId)),
+      ),
+      invalidatesTags: ['diaryEntry'],
+    }),
+  }),
+});
