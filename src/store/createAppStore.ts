@@ -8,6 +8,8 @@ import { baseApi } from './baseApi';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import type { StoreContext } from './StoreContext';
+import { syncMiddleware } from './syncMiddleware';
+import { syncSlice } from './syncSlice';
 
 // Records stay in SQLite, because AsyncStorage fails near 2 MB on Android.
 const rootReducer = combineReducers({
@@ -16,6 +18,7 @@ const rootReducer = combineReducers({
     { key: 'session', storage: AsyncStorage, timeout: 0, whitelist: ['account'] },
     sessionSlice.reducer,
   ),
+  sync: syncSlice.reducer,
   [baseApi.reducerPath]: baseApi.reducer,
 });
 
@@ -33,7 +36,7 @@ export function createAppStore(services: AppServices): AppStore {
         thunk: { extraArgument: context },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, syncMiddleware),
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
