@@ -1,7 +1,6 @@
 import {
   CONJUNCTION_ROLES,
   containsRole,
-  hasLineBreakBetween,
   hasRole,
   HEADING_ROLES,
   isFood,
@@ -39,7 +38,8 @@ function findObjectEnd(terms: Term[], start: number, canHaveSource: boolean): nu
   if (terms[index]?.meaning.id === 'derivatives') index += 1;
   if (canHaveSource && hasRole(terms[index], ['of']) && isFood(terms[index + 1])) index += 2;
   while (hasRole(terms[index], OBJECT_SUFFIX_ROLES)) index += 1;
-  return index;
+  // What has a declared share is present.
+  return hasRole(terms[index], ['percentage']) ? start : index;
 }
 
 /** After the first object, another counts only if nothing describes it: "no soy and chicken 40%" leaves the chicken. */

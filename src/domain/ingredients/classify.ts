@@ -1,7 +1,7 @@
 import { findOwners } from './parts';
 import { resolveOrigin, resolveVagueTerm, specifiesVagueTerm } from './phrases';
 import { isNutrient } from './sections';
-import { containsRole, hasRole, isGroupWord, isSubstance, ORIGIN_ROLES, PROSE_ROLES } from './terms';
+import { containsRole, hasRole, isSubstance, ORIGIN_ROLES, PROSE_ROLES } from './terms';
 import type { Role } from './terms';
 import type { Mention, Segment, Term } from './types';
 import type { AllergenId } from '../vocabulary/catalogue';
@@ -20,7 +20,7 @@ interface Context {
 const MENTION_ROLES: Role[] = ['allergen', 'vague', 'otherFish', 'otherShellfish', ...ORIGIN_ROLES];
 
 /** In prose these describe the food ("low in fat") and name no ingredient. */
-const PROSE_NOUN_IDS: VagueTermId[] = ['fat', 'oil', 'tissue', 'bran', 'flavouring'];
+const PROSE_NOUN_IDS: VagueTermId[] = ['fat', 'oil', 'bran', 'flavouring'];
 /** In a health claim these are the pet's own: "for a healthy heart". */
 const HEALTH_CLAIM_NOUN_IDS: VagueTermId[] = ['organ', 'tissue', 'fat'];
 
@@ -37,7 +37,10 @@ function isIngredientUse(id: VagueTermId, term: Term, index: number, context: Co
     return segment.section === 'list' && segment.depth === 0 && substanceCount === 1 && !hasProseWord && !hasWithWord;
   }
   if (segment.section === 'analysis') return !isNutrient(term);
-  if (isHealthClaim && HEALTH_CLAIM_NOUN_IDS.includes(id)) return hasRole(segment.terms[index - 1], ['with']);
+  // In a title, "fillets" are the shape of the pieces.
+  const isShape = segment.section === 'prose' && id === 'tissue';
+  if (isShape || (isHealthClaim && HEALTH_CLAIM_NOUN_IDS.includes(id)))
+    return hasRole(segment.terms[index - 1], ['with']);
   const isDescription = segment.section === 'prose' && hasProseWord && !hasWithWord;
   return !(isDescription && PROSE_NOUN_IDS.includes(id));
 }

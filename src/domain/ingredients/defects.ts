@@ -1,6 +1,7 @@
+import { isIncomplete } from './completeness';
 import { findRecipes, isUnrecognized, listEntries } from './lists';
 import type { IngredientList } from './lists';
-import { AMOUNT_ROLES, containsRole, hasRole, isFood, isUnknown } from './terms';
+import { AMOUNT_ROLES, containsRole, hasRole, isFood, isSubstance, isUnknown } from './terms';
 import type { Label, ListDefect, Segment } from './types';
 
 const LEADING_ENTRY_COUNT = 3;
@@ -8,9 +9,9 @@ const MAX_UNKNOWN_WORD_RATIO = 0.4;
 /** Above both limits a list is too damaged to trust, since an allergen can be among the lost words. */
 const MAX_DAMAGED_WORD_RATIO = 0.2;
 const MAX_DAMAGED_WORD_COUNT = 4;
-/** An ellipsis, but not the dotted line that leads to an amount. */
-const ELLIPSIS_PATTERN = /^[\s,;)\]]*(?:…|\.\.\.)(?![.…\s]*\d)(?!\.)/;
-const ELLIPSIS_WINDOW_LENGTH = 12;
+const MAX_ENTRY_SUBSTANCE_COUNT = 7;
+/** What a wrong character encoding leaves of an accented letter. */
+const ENCODING_ERROR_PATTERN = /Ã[\u0080-\u00bf]|\ufffd|[a-z]\?[a-z,]|\?\?/;
 
 function countWords(segments: Segment[]): { wordCount: number; unknownWordCount: number } {
   const counts = { wordCount: 0, unknownWordCount: 0 };
@@ -29,8 +30,19 @@ function hasForeignWord(segments: Segment[]): boolean {
   return segments.some((segment) => containsRole(segment, ['foreign']));
 }
 
-function isDamaged(list: IngredientList): boolean {
-  const { wordCount, unknownWordCount } = countWords(listEntries(list));
+/** Without its commas, a list no longer shows which source belongs to which vague term. */
+function lacksSeparators(segment: Segment): boolean {
+  const { terms } = segment;
+  const substanceWords = terms.filter((term, index) => isSubstance(term) && terms[index - 1]?.start !== term.start);
+  return substanceWords.length > MAX_ENTRY_SUBSTANCE_COUNT && containsRole(segment, ['vague']);
+}
+
+function isDamaged(list: IngredientList, text: string): boolean {
+  const end = (list.segments.at(-1)?.end ?? 0) + 1;
+  if (ENCODING_ERROR_PATTERN.test(text.slice(list.segments[0]?.start, end))) return true;
+  const entries = listEntries(list);
+  if (entries.some(lacksSeparators)) return true;
+  const { wordCount, unknownWordCount } = countWords(entries);
   return unknownWordCount > Math.max(MAX_DAMAGED_WORD_COUNT, MAX_DAMAGED_WORD_RATIO * wordCount);
 }
 
@@ -58,29 +70,6 @@ function startsWithAdditives(list: IngredientList): boolean {
   );
 }
 
-function hasOmission({ segments }: IngredientList, text: string): boolean {
-  return segments.some((segment) => {
-    const { depth, end } = segment;
-    if (depth === 0 && containsRole(segment, ['omission'])) return true;
-    return (depth === 0 || text[end] === ')') && ELLIPSIS_PATTERN.test(text.slice(end, end + ELLIPSIS_WINDOW_LENGTH));
-  });
-}
-
-/** Whether the text stops within the list: in an open bracket, after "and", or after an adjective such as "dried". */
-function isCutOff({ segments }: IngredientList, text: string): boolean {
-  const last = segments.at(-1);
-  if (last?.end !== text.length) return false;
-  if (text.lastIndexOf('(') > text.lastIndexOf(')')) return true;
-  if (hasRole(last.terms.at(-1), ['and', 'or', 'with', 'of'])) return last.terms.some(isFood);
-  return (
-    segments.length > LEADING_ENTRY_COUNT &&
-    last.delimiter === 'comma' &&
-    last.terms.length === 1 &&
-    hasRole(last.terms[0], ['descriptor']) &&
-    last.end - last.start > 2
-  );
-}
-
 function hasUnrecognizedStart(list: IngredientList): boolean {
   return listEntries(list).slice(0, LEADING_ENTRY_COUNT).some(isUnrecognized);
 }
@@ -89,8 +78,8 @@ function findDefect(mainList: IngredientList, recipes: IngredientList[], text: s
   if (!isSupportedLanguage(mainList.segments)) return 'unsupportedLanguage';
 
   if (startsWithAdditives(mainList)) return 'analysisOnly';
-  if (isDamaged(mainList) || recipes.some(hasUnrecognizedStart)) return 'unrecognizedIngredient';
-  return recipes.some((list) => hasOmission(list, text) || isCutOff(list, text)) ? 'incomplete' : null;
+  if (isDamaged(mainList, text) || recipes.some(hasUnrecognizedStart)) return 'unrecognizedIngredient';
+  return recipes.some((list) => isIncomplete(list, text)) ? 'incomplete' : null;
 }
 
 /** Finds the ingredient lists among `segments`, and decides whether they are understood. */

@@ -17,6 +17,7 @@ interface SynonymIndex {
 }
 
 const GUESSED_ROLES: Meaning['role'][] = ['allergen', 'vague', 'toxin', 'animalOrigin', 'plantOrigin'];
+const COMPOUNDING_VOCABULARIES = VOCABULARIES.filter(({ hasCompounds }) => hasCompounds);
 const AFFIX_LENGTH = 2;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const MIN_FRAGMENT_LENGTH = 3;
@@ -137,8 +138,7 @@ function createSense({ text, meaning, languageMask }: Synonym, word: string, kin
 
 /** Returns what the folded `word`, which is not in the vocabulary, may stand for. */
 export function guessSenses(word: string): GuessedSense[] {
-  const compoundingVocabularies = VOCABULARIES.filter(({ hasCompounds }) => hasCompounds);
-  const baseForms = [...new Set(compoundingVocabularies.flatMap((vocabulary) => listBaseForms(word, vocabulary)))];
+  const baseForms = [...new Set(COMPOUNDING_VOCABULARIES.flatMap((vocabulary) => listBaseForms(word, vocabulary)))];
 
   // A short word without its ending is one edit from too many synonyms, so it loses only a plural "s".
   const stems = baseForms.filter((form) => form.length >= MIN_STRONG_LENGTH - 1 || `${form}s` === word);

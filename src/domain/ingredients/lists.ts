@@ -5,7 +5,6 @@ import {
   getHeadingRole,
   hasRole,
   isAsserted,
-  isFood,
   isSubstance,
   isUnknown,
   isVagueTerm,
@@ -25,6 +24,9 @@ const MIN_INGREDIENT_WORD_LENGTH = 3;
 /** A row of varieties ("salmon, tuna, cod") has none of these, and is shorter than this. */
 const RECIPE_ROLES: Role[] = ['vague', 'material', 'additive', 'percentage'];
 const MIN_LONG_LIST_FOOD_COUNT = 5;
+/** A brand, a pack size, "number one ingredient". */
+const NAME_ROLES: Role[] = ['unknown', 'unit', 'listHeading'];
+const MARKETING_ROLES: Role[] = [...PROSE_ROLES, 'negationSuffix'];
 
 function groupLists(segments: Segment[]): IngredientList[] {
   const lists: IngredientList[] = [];
@@ -77,18 +79,24 @@ function countFoods({ segments }: IngredientList): number {
 /** "chicken with vegetables", "beef flavour". */
 function isDishName({ terms }: Segment): boolean {
   return terms.some(
-    (term, index) => isVagueTerm(term, ['flavouring']) || (isFood(term) && hasRole(terms[index - 1], ['with'])),
+    (term, index) => isVagueTerm(term, ['flavouring']) || (isSubstance(term) && hasRole(terms[index - 1], ['with'])),
   );
 }
 
-/** One entry without an amount, beside marketing text or a pack size, names a variety: "Salmon. For adult cats". */
+/** One or two foods without an amount, among the words of a pack's front, name a variety: "Salmon. For adult cats". */
 function isVarietyName(list: IngredientList, allSegments: Segment[]): boolean {
-  const [entry, secondEntry] = listEntries(list).filter(({ terms }) =>
+  const [entry, ...otherEntries] = listEntries(list).filter(({ terms }) =>
     terms.some((term) => isKnownSubstance(term) && isAsserted(term)),
   );
-  if (!entry || secondEntry || list.segments.some((segment) => containsRole(segment, ['percentage']))) return false;
-  const isPackText = (segment: Segment): boolean => containsRole(segment, segment === entry ? ['unit'] : PROSE_ROLES);
-  return isDishName(entry) || allSegments.some(isPackText);
+  if (!entry || otherEntries.length > 1) return false;
+  if (list.segments.some((segment) => containsRole(segment, ['percentage']))) return false;
+  if (otherEntries.length === 1)
+    return list.segments.some((segment) => segment.depth === 0 && containsRole(segment, PROSE_ROLES));
+  return (
+    isDishName(entry) ||
+    containsRole(entry, NAME_ROLES) ||
+    allSegments.some((segment) => containsRole(segment, MARKETING_ROLES))
+  );
 }
 
 /** Whether a list without a heading is an ingredient list, and not a few foods that other text mentions. */

@@ -2,6 +2,7 @@ import { MIN_STRONG_LENGTH } from './guesses';
 import { getLexicon, getSenses } from './lexicon';
 import type { PhraseNode } from './lexicon';
 import type { Guess, LanguageMask, Morpheme, Segment, Sense, Term, Token } from './types';
+import { isOneEditApart } from '../vocabulary/spelling';
 
 interface Unit {
   token: Token;
@@ -102,9 +103,36 @@ function matchBrokenWord(first: Unit, second: Unit | undefined): Match | undefin
   return { unitCount: 2, senses: senses.map((sense) => ({ ...sense, guess })) };
 }
 
+/** Returns the allergens whose phrase continues from `node` at `index` with one misspelled word: "pomme de tcrre". */
+function findDamagedPhraseSenses(
+  units: Unit[],
+  index: number,
+  node: PhraseNode | undefined,
+  isDamaged: boolean,
+): Sense[] {
+  const senses = isDamaged ? (node?.senses ?? []).filter(({ meaning }) => meaning.role === 'allergen') : [];
+  const word = units[index]?.token.text;
+  if (word === undefined) return senses;
+  node?.children?.forEach((child, text) => {
+    if (text === word || (!isDamaged && isOneEditApart(text, word))) {
+      senses.push(...findDamagedPhraseSenses(units, index + 1, child, isDamaged || text !== word));
+    }
+  });
+  return senses;
+}
+
+function matchKnownWord(units: Unit[], index: number, morpheme: Morpheme, evidence: LanguageEvidence): Match {
+  const senses = selectSenses(units, index, morpheme.senses, evidence);
+  if (!morpheme.canStartPhrase || senses[0]?.meaning.role !== 'allergen') return { unitCount: 1, senses };
+  const guess: Guess = { kind: 'misspelling', isWeak: false };
+  const guessedSenses = morpheme.lemmas
+    .flatMap(({ text }) => findDamagedPhraseSenses(units, index + 1, getLexicon().root.children?.get(text), false))
+    .map((sense) => ({ ...sense, guess }));
+  return { unitCount: 1, senses: senses.concat(guessedSenses) };
+}
+
 function matchWord(units: Unit[], index: number, { morpheme }: Unit, evidence: LanguageEvidence): Match {
-  if (morpheme.senses.length > 0)
-    return { unitCount: 1, senses: selectSenses(units, index, morpheme.senses, evidence) };
+  if (morpheme.senses.length > 0) return matchKnownWord(units, index, morpheme, evidence);
   // A short synonym needs its language in the text, or Italian "parzialmente" would end in German "Ente".
   const senses = morpheme.guessedSenses
     .filter(({ guess, languageMask }) => !guess.isWeak || (languageMask & evidence.inText) !== 0)
@@ -118,7 +146,7 @@ function matchUnits(units: Unit[], evidence: LanguageEvidence): Term[] {
   let index = 0;
   for (let unit = units[0]; unit; unit = units[index]) {
     const match =
-      matchPhrase(units, index, root, 0) ??
+      (unit.morpheme.canStartPhrase ? matchPhrase(units, index, root, 0) : undefined) ??
       matchBrokenWord(unit, units[index + 1]) ??
       matchWord(units, index, unit, evidence);
     index += match.unitCount;

@@ -18,8 +18,10 @@ import type { VagueTermId } from '../vocabulary/vagueTerms';
 export const BODY_PART_IDS: VagueTermId[] = ['meat', 'organ', 'tissue'];
 
 const MAX_PHRASE_RADIUS = 6;
+/** An unknown word this short is a damaged "de" or "of". */
+const MAX_PREPOSITION_LENGTH = 2;
 /** Every other role ends a phrase: a conjunction, "with", a percentage, a negation. */
-const PHRASE_ROLES: Role[] = ['vague', 'descriptor', 'abbreviation', 'of', 'unknown', ...ORIGIN_ROLES];
+const PHRASE_ROLES: Role[] = ['vague', 'descriptor', 'of', 'unknown', ...ORIGIN_ROLES];
 
 /** The terms on one side of a vague term, the nearest first, up to the first source or the phrase's end. */
 interface PhraseSide {
@@ -27,13 +29,22 @@ interface PhraseSide {
   source: Term | undefined;
 }
 
-/** Whether a lost comma puts the source in another ingredient: "liver chicken fat", "rice natural flavor". */
+/**
+ * Whether the source belongs to something else: to another part where a comma is lost ("liver chicken fat",
+ * "rice natural flavor"), to a flavour ("beef flavour broth") or to an unknown word ("salmon-style fish").
+ */
 function isOtherIngredient(terms: Term[], index: number, sourceIndex: number, modifiers: Term[]): boolean {
   const term = terms[index] as Term;
-  const isSameWord = terms[sourceIndex]?.start === term.start;
-  if (isSameWord || isGroupWord(term) || isVagueTerm(term, ['hydrolysate'])) return false;
+  const nextWord = modifiers.find(
+    (modifier) => hasRole(modifier, ['of', 'vague']) && !isVagueTerm(modifier, ['hydrolysate']),
+  );
+  const isLinked = sourceIndex > index && hasRole(nextWord, ['of']);
+  if (modifiers.some((modifier) => isVagueTerm(modifier, ['flavouring']))) return true;
+  if (isLinked || terms[sourceIndex]?.start === term.start) return false;
+  if (modifiers.some((other) => isUnknown(other) && other.end - other.start > MAX_PREPOSITION_LENGTH)) return true;
+  if (isGroupWord(term) || isVagueTerm(term, ['hydrolysate'])) return false;
   if (sourceIndex > index)
-    return hasRole(terms[sourceIndex + 1], ['vague']) && !modifiers.some((modifier) => hasRole(modifier, ['of']));
+    return hasRole(terms[sourceIndex + 1], ['vague']) || (nextWord !== undefined && nextWord.start !== term.start);
   if (isVagueTerm(term, ['flavouring']) && hasRole(modifiers[0], ['descriptor'])) return true;
   return (
     hasRole(terms[sourceIndex - 1], ['of']) &&
@@ -87,23 +98,47 @@ function sharesSource(terms: Term[], index: number): boolean {
   );
 }
 
+/** Whether the origin at `index` may describe another term, which lies in the direction `step`. */
+function hasOtherHead(terms: Term[], index: number, step: 1 | -1): boolean {
+  const head = readPhraseSide(terms, index, step).modifiers.find((term) => hasRole(term, ['vague', ...ORIGIN_ROLES]));
+  return hasRole(head, ['vague']) && !isVagueTerm(head, ['hydrolysate']);
+}
+
+/**
+ * Returns the readings of the vague term `id` under the origin on one side of it: "vegetable oil". Where commas are
+ * lost, an origin between two terms can describe either, so the reading without it is returned too.
+ */
+function applyOrigin(
+  terms: Term[],
+  index: number,
+  id: VagueTermId,
+  { modifiers }: PhraseSide,
+  step: 1 | -1,
+): VagueTermId[] {
+  const distance = modifiers.findIndex((modifier) => hasRole(modifier, ORIGIN_ROLES));
+  const role = modifiers[distance]?.meaning.role;
+  const refinedId = role === 'animalOrigin' || role === 'plantOrigin' ? VAGUE_TERMS[id].byOrigin?.[role] : undefined;
+  if (!refinedId) return [];
+  if (id === 'hydrolysate' || hasRole(modifiers[0], ['of'])) return [refinedId];
+  if (modifiers.slice(0, distance).some((modifier) => hasRole(modifier, ['vague']))) return [];
+  return hasOtherHead(terms, index + step * (distance + 1), step) ? [refinedId, id] : [refinedId];
+}
+
 /** Returns what the vague term `id` at `terms[index]` stands for in its phrase: nothing if a source makes it specific. */
 export function resolveVagueTerm(terms: Term[], index: number, id: VagueTermId): VagueTermId[] {
-  const [left, right] = [readPhraseSide(terms, index, -1), readPhraseSide(terms, index, 1)];
   const term = terms[index] as Term;
-  const modifiers = [...left.modifiers, ...right.modifiers];
-  const { byOrigin, isCategory } = VAGUE_TERMS[id];
-  const originIds = modifiers.flatMap(({ meaning: { role } }) =>
-    role === 'animalOrigin' || role === 'plantOrigin' ? (byOrigin?.[role] ?? []) : [],
-  );
+  const left = readPhraseSide(terms, index, -1);
+  const right = readPhraseSide(terms, index, 1);
+  const originIds = applyOrigin(terms, index, id, left, -1).concat(applyOrigin(terms, index, id, right, 1));
 
-  if (isCategory || originIds.length > 0) {
+  if (VAGUE_TERMS[id].isCategory || originIds.length > 0) {
     // Like a category, "animal fat" takes a source only by an explicit link: "grasa animal de pollo".
     const linkedSource = hasRole(right.modifiers.at(-1), ['of']) ? right.source : undefined;
     const ids = originIds.length > 0 ? originIds : [id];
     return ids.filter((categoryId) => !specifiesVagueTerm(linkedSource, term, categoryId));
   }
-  if ([left.source, right.source, ...modifiers].some((other) => specifiesVagueTerm(other, term, id))) return [];
+  const neighbors = [left.source, right.source, ...left.modifiers, ...right.modifiers];
+  if (neighbors.some((other) => specifiesVagueTerm(other, term, id))) return [];
   return BODY_PART_IDS.includes(id) && sharesSource(terms, index) ? [] : [id];
 }
 

@@ -33,6 +33,10 @@ export function hasIngredient({ terms }: Segment): boolean {
   return terms.some((term) => ((isFood(term) && !isNutrient(term)) || hasRole(term, ORIGIN_ROLES)) && isAsserted(term));
 }
 
+function hasAmount(segment: Segment, next: Segment | undefined): boolean {
+  return containsRole(segment, AMOUNT_ROLES) || hasRole(next?.terms[0], AMOUNT_ROLES);
+}
+
 /** "protein 10%", "10% protein", "protein: 10%". */
 function isAmountOf(id: VagueTermId, { terms }: Segment, next: Segment | undefined): boolean {
   const wordIndex = terms.findIndex((term) => !hasRole(term, AMOUNT_ROLES));
@@ -100,11 +104,9 @@ function selectSection(
       return hasIngredient(segment) || containsRole(segment, PROSE_ROLES) ? classifySentence(segment, next) : current;
     }
     case 'analysis': {
-      if (hasIngredient(segment)) return classifySentence(segment, next);
-      if (!startsSentence) return current;
-      const hasAmount = containsRole(segment, AMOUNT_ROLES) || hasRole(next?.terms[0], AMOUNT_ROLES);
+      const isListedNutrient = isVagueTerm(segment.terms[0], ['oilsAndFats', 'starch']) && !hasAmount(segment, next);
       const isOtherText =
-        containsRole(segment, PROSE_ROLES) || (!hasAmount && isVagueTerm(segment.terms[0], ['oilsAndFats', 'starch']));
+        isListedNutrient || hasIngredient(segment) || (startsSentence && containsRole(segment, PROSE_ROLES));
       return isOtherText ? classifySentence(segment, next) : current;
     }
   }

@@ -87,3 +87,11 @@ export function getHeadingRole(segment: Segment | undefined): Role | undefined {
 export function isAsserted(term: Term): boolean {
   return !term.isNegated && !term.isTrace && !isUnknown(term);
 }
+
+export function isPercentage(term: Term): boolean {
+  return term.meaning.role === 'percentage';
+}
+
+export function parsePercentage({ start, end }: Term, text: string): number {
+  return parseFloat(text.slice(start, end).replace(',', '.'));
+}

@@ -34,7 +34,7 @@ function isKnownWord(word: string): boolean {
 /** Whether two tokens are one word: an additive's code ("E322"), or a hyphenation that lost its line break. */
 function isOneWord(first: Token, second: Token, text: string): boolean {
   if (first.kind !== 'word') return false;
-  if (first.end === second.start) return getSenses(first.text + second.text).length > 0;
+  if (first.end === second.start) return second.kind === 'number' && getSenses(first.text + second.text).length > 0;
   const gap = text.slice(first.end, second.start);
   if (second.kind !== 'word' || !HYPHEN_GAPS.includes(gap)) return false;
   const word = first.text + second.text;

@@ -30,6 +30,7 @@ export interface GuessedSense extends Sense {
 export interface Morpheme {
   lemmas: Lemma[];
   languageMask: LanguageMask;
+  canStartPhrase: boolean;
   /** What it means outside a phrase, the most severe meaning first. */
   senses: Sense[];
   /** What it may stand for, if `senses` is empty. */
@@ -92,7 +93,7 @@ export interface Mention {
  * - `notAList`: text such as "400gr", "see packaging" or a slogan.
  * - `analysisOnly`: analytical constituents or additives without ingredients.
  * - `unsupportedLanguage`: too few words are in one of the six label languages.
- * - `unrecognizedIngredient`: one of the first three ingredients is wholly unrecognised, or many words are damaged.
+ * - `unrecognizedIngredient`: one of the first three ingredients is wholly unrecognised, or the text is badly damaged.
  * - `incomplete`: the list is cut off, or says that it goes on ("...", "etc.").
  */
 export type ListDefect =

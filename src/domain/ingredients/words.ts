@@ -1,6 +1,6 @@
 import { splitCompound } from './compounds';
 import { guessSenses } from './guesses';
-import { findLemmas, getSenses } from './lexicon';
+import { findLemmas, getLexicon, getSenses } from './lexicon';
 import type { Lemma, Morpheme, Sense } from './types';
 import { foldText } from '../vocabulary/spelling';
 import type { Meaning } from '../vocabulary/types';
@@ -46,7 +46,8 @@ function collectSenses(lemmas: Lemma[]): Sense[] {
 
 function createMorpheme(lemmas: Lemma[]): Morpheme {
   const languageMask = lemmas.reduce((mask, lemma) => mask | lemma.languageMask, 0);
-  return { lemmas, languageMask, senses: collectSenses(lemmas), guessedSenses: [] };
+  const canStartPhrase = lemmas.some(({ text }) => getLexicon().root.children?.get(text)?.children !== undefined);
+  return { lemmas, languageMask, canStartPhrase, senses: collectSenses(lemmas), guessedSenses: [] };
 }
 
 function findKnownMorphemes(word: string): Morpheme[] | undefined {
@@ -59,6 +60,7 @@ export function createRoleMorpheme(role: 'foreign' | 'number' | 'percentage' | '
   return {
     lemmas: [],
     languageMask: 0,
+    canStartPhrase: false,
     senses: [{ meaning: { role, id: undefined }, languageMask: 0 }],
     guessedSenses: [],
   };
@@ -68,7 +70,9 @@ function analyzeWord(word: string): Morpheme[] {
   if (NON_LATIN_WORD_PATTERN.test(word)) return [createRoleMorpheme('foreign')];
   const umlautWord = word.replace(TRANSLITERATED_UMLAUT_PATTERN, '$1');
   const morphemes = findKnownMorphemes(word) ?? (umlautWord === word ? undefined : findKnownMorphemes(umlautWord));
-  return morphemes ?? [{ lemmas: [], languageMask: 0, senses: [], guessedSenses: guessSenses(word) }];
+  return (
+    morphemes ?? [{ lemmas: [], languageMask: 0, canStartPhrase: false, senses: [], guessedSenses: guessSenses(word) }]
+  );
 }
 
 /** The result is cached and shared, so it must not be changed. */

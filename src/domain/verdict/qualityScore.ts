@@ -6,8 +6,10 @@ import {
   hasRole,
   isAsserted,
   isFood,
+  isPercentage,
   isSubstance,
   isVagueTerm,
+  parsePercentage,
 } from '../ingredients/terms';
 import type { Label, Segment, Term } from '../ingredients/types';
 import { VAGUE_TERMS } from '../vocabulary/vagueTerms';
@@ -50,10 +52,6 @@ function isVagueEntry({ mentions }: Segment): boolean {
   );
 }
 
-function isPercentage(term: Term): boolean {
-  return term.meaning.role === 'percentage';
-}
-
 function isSugar(term: Term): boolean {
   return term.meaning.role === 'sugar' && isAsserted(term);
 }
@@ -73,7 +71,7 @@ function readPercentage(entry: Segment, followers: Segment[], text: string): num
     .map(getLeadingTerms)
     .filter((terms) => !terms.some(isSubstance));
   const term = [getMainTerms(entry), ...amounts].flat().find(isPercentage);
-  return term ? parseFloat(text.slice(term.start, term.end).replace(',', '.')) : 0;
+  return term ? parsePercentage(term, text) : 0;
 }
 
 function sumMeatPercentages({ mainList, text }: Label): number {

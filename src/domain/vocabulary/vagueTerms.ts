@@ -140,7 +140,6 @@ export const VAGUE_TERMS: Record<VagueTermId, VagueTerm> = {
     specifiedBy: ANY_SOURCE,
     narrowedBy: [...MEAT_TERMS, 'vegetables'],
     byOrigin: { animalOrigin: 'animalDerivatives', plantOrigin: 'vegetableDerivatives' },
-    isPart: true,
   },
   bran: { mayContain: GRAIN_IDS, specifiedBy: PLANTS, isPart: true },
   starch: { mayContain: [...GRAIN_IDS, 'potato', 'pea', 'tapioca'], specifiedBy: PLANTS, isPart: true },

@@ -53,6 +53,7 @@ describe('a claim of absence', () => {
   it.each([
     'No grain, chicken and peas',
     'Grain free chicken, peas',
+    'Ohne\nHuhn 70%, Karotten',
     'Sans céréales, poulet 40%, pois',
     `${LIST} Ohne Zucker, mit Huhn und Ei.`,
     `${LIST} Geen rund maar wel kip.`,

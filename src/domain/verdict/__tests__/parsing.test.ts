@@ -78,6 +78,7 @@ describe('text that is not an ingredient', () => {
   it.each([
     'Lamb, rice, oils and fats Analytical constituents: protein 10%',
     'Lamb, rice, oils and fats protein 10% fat 5%',
+    'Lamb, mountain ash, oils and fats',
     'Lamb, rice. Analysis: protein 10%, moisture 80%. Oils and fats, duck, minerals.',
     'Lamb, rice. A healthy treat with liver for your dog.',
   ])('does not hide the vague term of "%s"', (text) => {

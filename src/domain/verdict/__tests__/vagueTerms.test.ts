@@ -127,6 +127,8 @@ describe('a source', () => {
     ['viandes et sous-produits animaux dont bœuf 4%', 'chicken'],
     ['meat and animal derivatives beef 4%', 'chicken'],
     ['cereals - rice 4%', 'wheat'],
+    ['Fleisch u.a. Huhn', 'beef'],
+    ['meat mainly chicken', 'beef'],
   ])('given as an example leaves "%s" orange for %s', (ingredient, allergenId) => {
     expect(getIngredientColor(ingredient, allergenId)).toBe('orange');
   });
@@ -136,6 +138,9 @@ describe('a source', () => {
     ['chicken and liver', 'beef'],
     ['chicken in broth', 'beef'],
     ['tuna in oil', 'soy'],
+    ['beef flavour broth', 'chicken'],
+    ['salmon-style fish', 'tuna'],
+    ['chicken (fat, flour)', 'wheat'],
     ['viande et huile de saumon', 'beef'],
   ])('in another phrase leaves "%s" orange for %s', (ingredient, allergenId) => {
     expect(getIngredientColor(ingredient, allergenId)).toBe('orange');
@@ -144,6 +149,8 @@ describe('a source', () => {
   it.each([
     ['chicken animal fat', 'beef'],
     ['liver chicken fat', 'beef'],
+    ['sous-produits végétaux huiles et graisses', 'beef'],
+    ['viandes huile de saumon', 'beef'],
     ['rice meat meal', 'beef'],
     ['brown rice natural flavor', 'chicken'],
     ['chicken bran', 'wheat'],
@@ -171,6 +178,7 @@ describe('a damaged word', () => {
     ['Lamb, millet, carrots, 8eef, salt', 'beef'],
     ['Agneau, riz, carottes, farinedepoulet, sel', 'chicken'],
     ['Agneau, riz, carottes, ceufs, sel', 'egg'],
+    ['Agneau, riz, pommes de tcrre', 'potato'],
     ['Lamm, Reis, Karotten, Mllchpulver, Salz', 'dairy'],
     ['Lamm, Reis, Karotten, Kartoffclflocken, Salz', 'potato'],
     ['Lamm, Reis, Karotten, Getrcide, Salz', 'wheat'],

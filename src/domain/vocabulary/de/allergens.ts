@@ -86,5 +86,5 @@ export const ALLERGEN_SYNONYMS: AllergenSynonyms = {
   buckwheat: 'Buchweizen',
   quinoa: 'Quinoa',
   yeast: 'Hefe',
-  seaweed: 'Alge, Algen, Seetang, Spirulina, Tang',
+  seaweed: 'Alge, Algen, Seetang, Spirulina, Fingertang, Blasentang, Knotentang',
 };

@@ -27,7 +27,7 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   seafood: 'seafood, sea food, surimi',
   fish: 'roe, caviar',
   flour: 'flour',
-  cereals: 'pasta, noodle, macaroni, spaghetti, wholemeal',
+  cereals: 'pasta, noodle, macaroni, spaghetti',
   starch: 'starch, E1404, E1412, E1414, E1420, E1422, E1440, E1442, E1450',
   vegetables: 'vegetables, legume, pulse, veg, veggie',
   vegetableDerivatives: 'oilseed, oilcake, oil cake, oil seed, press cake',
@@ -38,5 +38,5 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   protein: 'protein',
   fibre: 'fibre, fiber',
   derivatives: 'derivative, by-product, byproduct, co-product, product, derivate',
-  bran: 'bran, semolina, malt, malted, middling, midds, germ, groat, grits, mill run, millrun',
+  bran: 'bran, semolina, malt, middling, midds, germ, groat, grits, mill run, millrun',
 };

@@ -67,7 +67,7 @@ export const ALLERGEN_SYNONYMS: AllergenSynonyms = {
   lupin: 'lupin',
   peanut: "arachide, cacahuète, beurre de cacahuète, beurre d'arachide",
   alfalfa: 'luzerne',
-  potato: 'pomme de terre, patate, pdt, p de terre',
+  potato: 'pomme de terre, patate, pdt, de terre',
   sweetPotato: 'patate douce',
   tapioca: 'tapioca, manioc',
   carrot: 'carotte',

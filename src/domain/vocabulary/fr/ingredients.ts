@@ -16,7 +16,7 @@ export const INGREDIENT_WORDS: IngredientWords = {
     anguille, rouget, espadon, esturgeon, requin, omble, poisson-chat, lotte, chinchard, lingue, grondin, tacaud,
     raie, roussette, loup de mer`,
   otherShellfish: 'homard, langoustine, écrevisse, huître, palourde, Saint-Jacques, gammare, zooplancton',
-  otherMeat: 'chameau, âne',
+  otherMeat: 'chameau, âne, ver de terre',
   plant: `
     herbe, aromate, épice, extrait de plante, extrait végétal, plante aromatique, huile essentielle, romarin, persil,
     thym, origan, sauge, basilic, marjolaine, menthe, aneth, fenouil, anis, coriandre, curcuma, gingembre, cannelle,
@@ -34,7 +34,7 @@ export const INGREDIENT_WORDS: IngredientWords = {
     bambou, moutarde, chènevis, olivier, oseille`,
   material: `
     eau, sel, minéral, miel, mélasse, sirop, vinaigre, gelée, sauce, argile, charbon, cellulose, craie, calcaire,
-    plâtre, silex, cidre, minerai`,
+    plâtre, silex, cidre, minerai, terre de diatomée, fibre cellulosique`,
   sugar: 'sucre, caramel, saccharose, sirop de glucose',
   additive: `
     vitamine, oligo-élément, oligoélément, antioxydant, antioxygène, conservateur, colorant, émulsifiant, stabilisant,
