@@ -1,4 +1,5 @@
-import type { DiaryEntry, Scan } from '@/domain/records';
+import { addLocalDays, getToday, parseLocalDate } from '@/domain/dates';
+import type { DiaryEntry, LocalTime, Scan, Timestamp } from '@/domain/records';
 
 import { buildSyncFields } from './builders';
 
@@ -26,4 +27,18 @@ export function buildScan(fields: Partial<Scan> = {}): Scan {
     scannedAt: new Date().toISOString(),
     ...fields,
   };
+}
+
+export function getPastTimestamp(dayCount: number, time: LocalTime = '08:00'): Timestamp {
+  return parseLocalDate(`${addLocalDays(getToday(), -dayCount)}T${time}`).toISOString();
+}
+
+/** Builds 40 past days of rabbit. Every eighth of them also has `treatText`, with a bad reaction. */
+export function buildDiaryWithTrigger(petId: string, treatText: string): DiaryEntry[] {
+  return Array.from({ length: 40 }, (_, index) => index + 1).flatMap((dayCount) => {
+    const meal = buildDiaryEntry({ petId, date: getPastTimestamp(dayCount), amountGrams: 80 });
+    if (dayCount % 8 !== 4) return meal;
+    const date = getPastTimestamp(dayCount, '17:30');
+    return [meal, buildDiaryEntry({ petId, date, foodText: treatText, tolerance: 'bad' })];
+  });
 }

@@ -12,9 +12,14 @@ const CAT_WORD_PATTERN =
 /** Phrases in which an animal's name does not say whom the food is for. */
 const UNRELATED_PHRASE_PATTERN =
   /\b(hot dogs?|cat fish|poissons? chats?|langues? de chat|katzen(wels|hai)\w*|pesce gatto|pez gato)\b/g;
+/** Litter made of corn or wheat has an ingredient list that reads like a food's. */
+const NON_FOOD_PATTERN =
+  /\b(litter|la?itieres?|\w*streu|kattenbak\w*|lettiera|arena|shampoo\w*|champu|toothpaste|dentifric\w+|zahnpasta|tandpasta)\b/;
 /** Brands that sell food for one species only. */
-const DOG_BRAND_PATTERN = /\b(pedigree|cesar|frolic|beneful|chappi|dentastix|rinti|fido|canigou)\b/;
-const CAT_BRAND_PATTERN = /\b(whiskas|sheba|felix|kitekat|catisfactions?|dreamies|miamor|fancy feast|meow mix)\b/;
+const DOG_BRAND_PATTERN =
+  /\b(pedigree|cesar|frolic|beneful|chappi|dentastix|rinti|fido|canigou|alpo|wolf of wilderness)\b/;
+const CAT_BRAND_PATTERN =
+  /\b(whiskas|sheba|felix|kitekat|catisfactions?|dreamies|temptations|miamor|cosma|coshida|fancy feast|meow mix)\b/;
 
 function matchSpecies(text: string, dogPattern: RegExp, catPattern: RegExp): Species | 'both' | null {
   const phrase = foldPhrase(text).replace(UNRELATED_PHRASE_PATTERN, '');
@@ -23,9 +28,12 @@ function matchSpecies(text: string, dogPattern: RegExp, catPattern: RegExp): Spe
   return isForCats ? 'cat' : null;
 }
 
-/** Returns the species that a product's name or single-species brand makes clear, else null. */
+/** Returns the species that a food's name or brand makes clear. Returns null if neither does, or if it is no food. */
 export function inferFoodSpecies({ name, brand }: { name: string; brand: string }): Species | 'both' | null {
-  const namedSpecies = matchSpecies(name, DOG_WORD_PATTERN, CAT_WORD_PATTERN);
-  const brandSpecies = matchSpecies(`${brand} ${name}`, DOG_BRAND_PATTERN, CAT_BRAND_PATTERN);
-  return namedSpecies ?? (brandSpecies === 'both' ? null : brandSpecies);
+  if (NON_FOOD_PATTERN.test(foldPhrase(name))) return null;
+  const brandSpecies =
+    matchSpecies(`${brand} ${name}`, DOG_BRAND_PATTERN, CAT_BRAND_PATTERN) ??
+    matchSpecies(brand, DOG_WORD_PATTERN, CAT_WORD_PATTERN);
+  // A brand that names both species says nothing about one of its products.
+  return matchSpecies(name, DOG_WORD_PATTERN, CAT_WORD_PATTERN) ?? (brandSpecies === 'both' ? null : brandSpecies);
 }
