@@ -16,3 +16,20 @@ export async function scanTypedBarcode(app: AppDriver, t: TFunction, barcode: st
   await app.pressTab('Scan');
   await submitTypedBarcode(app, t, barcode);
 }
+
+/** Leads from the Scanner's ingredient mode to the check of a picked photo in which `lines` are recognized. */
+export async function pickLabelPhoto(
+  app: AppDriver,
+  t: TFunction,
+  lines: string[],
+  photoPath = 'assets/icon.png',
+): Promise<void> {
+  await app.page.evaluate((recognizedLines) => window.standIns.textRecognizer.setLines(recognizedLines), lines);
+  await app.chooseFile(photoPath, () => app.pressButton(t('photos.library')));
+}
+
+/** Leads from the ingredient check to its result. */
+export async function confirmIngredientList(app: AppDriver, t: TFunction): Promise<void> {
+  await app.page.getByRole('checkbox', { name: t('scanner.check.wholeList') }).click();
+  await app.pressButton(t('scanner.check.submit'));
+}

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { FoodReference } from '@/domain/records';
 import { createAppError } from '@/services/api/AppError';
-import { findFoodSources, type Product, storeLookupResult } from '@/services/database/products';
+import { findFoodSources, findProduct, type Product, storeLookupResult } from '@/services/database/products';
 
 import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
 
@@ -15,10 +15,22 @@ async function fetchProduct(http: AxiosInstance, barcode: string): Promise<Produ
   }
 }
 
-async function refreshProduct(barcode: string, { database, http }: EndpointContext): Promise<{ isFound: boolean }> {
+interface RefreshResult {
+  isFound: boolean;
+  hasChanged: boolean;
+}
+
+async function refreshProduct(barcode: string, { database, http }: EndpointContext): Promise<RefreshResult> {
   const product = await fetchProduct(http, barcode);
-  await database.runTransaction((transaction) => storeLookupResult(transaction, barcode, product));
-  return { isFound: product !== null };
+  return database.runTransaction(async (transaction) => {
+    const previousProduct = await findProduct(transaction, barcode);
+    await storeLookupResult(transaction, barcode, product);
+    const storedProduct = await findProduct(transaction, barcode);
+    return {
+      isFound: storedProduct !== null,
+      hasChanged: JSON.stringify(storedProduct) !== JSON.stringify(previousProduct),
+    };
+  });
 }
 
 export const { useGetFoodSourcesQuery, useRefreshProductMutation } = baseApi.injectEndpoints({
@@ -27,6 +39,9 @@ export const { useGetFoodSourcesQuery, useRefreshProductMutation } = baseApi.inj
       queryFn: createQueryFn((reference: FoodReference, { database }) => findFoodSources(database, reference)),
       providesTags: ['product', 'personalFood'],
     }),
-    refreshProduct: build.mutation({ queryFn: createQueryFn(refreshProduct), invalidatesTags: ['product'] }),
+    refreshProduct: build.mutation<RefreshResult, string>({
+      queryFn: createQueryFn(refreshProduct),
+      invalidatesTags: (result) => (result?.hasChanged ? ['product'] : []),
+    }),
   }),
 });

@@ -1,2 +1,4 @@
-export { createBarcodeSchema } from './utils/createBarcodeSchema';
+export { BarcodeField } from './components/BarcodeField';
+export { IngredientsField } from './components/IngredientsField';
 export { describeVerdict, type VerdictDescription } from './utils/describeVerdict';
+export { createBarcodeSchema, createIngredientsSchema } from './utils/foodSchemas';

@@ -1,3 +1,4 @@
+import { SavedFoodEditorScreen } from '@/features/products/screens/SavedFoodEditorScreen';
 import { SavedFoodsScreen } from '@/features/products/screens/SavedFoodsScreen';
 import { ScanResultScreen } from '@/features/products/screens/ScanResultScreen';
 import { IngredientCheckScreen } from '@/features/scanner/screens/IngredientCheckScreen';
@@ -7,9 +8,10 @@ import { RootStack } from '../RootStack';
 
 export const scanScreens = (
   <RootStack.Group>
-    <RootStack.Screen name="Scanner" component={ScannerScreen} />
+    <RootStack.Screen name="Scanner" component={ScannerScreen} options={{ animation: 'slide_from_bottom' }} />
     <RootStack.Screen name="IngredientCheck" component={IngredientCheckScreen} />
-    <RootStack.Screen name="ScanResult" component={ScanResultScreen} />
+    <RootStack.Screen name="ScanResult" component={ScanResultScreen} initialParams={{}} />
     <RootStack.Screen name="SavedFoods" component={SavedFoodsScreen} />
+    <RootStack.Screen name="SavedFoodEditor" component={SavedFoodEditorScreen} />
   </RootStack.Group>
 );

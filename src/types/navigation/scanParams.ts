@@ -1,9 +1,3 @@
-/** An ingredient list that the user has confirmed and not saved. */
-export interface CheckedList {
-  ingredientsText: string;
-  photoUri?: string;
-}
-
 export type ScanParamList = {
   /** In `ingredients` mode, `barcode` identifies the food whose list is photographed. */
   Scanner: { mode?: 'barcode' | 'ingredients'; barcode?: string } | undefined;
@@ -11,9 +5,11 @@ export type ScanParamList = {
   ScanResult: {
     barcode?: string;
     personalFoodId?: string;
-    checkedList?: CheckedList;
+    /** An ingredient list that the user has confirmed. `draftId` becomes its id if it is saved as a new food. */
+    checkedList?: { draftId: string; ingredientsText: string; photoUri?: string };
     /** Adds the food to the scan history. */
     isNewScan?: boolean;
   };
   SavedFoods: undefined;
+  SavedFoodEditor: { personalFoodId: string };
 };

@@ -25,7 +25,7 @@ export interface VerdictDescription {
   title: string;
 }
 
-const LEVEL_STYLES: Record<VerdictLevel, { icon: LucideIcon; tone: Tone }> = {
+export const LEVEL_STYLES: Record<VerdictLevel, { icon: LucideIcon; tone: Tone }> = {
   red: { icon: OctagonX, tone: 'error' },
   orange: { icon: TriangleAlert, tone: 'warning' },
   green: { icon: Check, tone: 'success' },

@@ -1,1 +1,58 @@
-export const scanner = { typeBarcode: 'Type the barcode', checkBarcode: 'Check this food' };
+export const scanner = {
+  forPet: 'For {{name}}',
+  choosePet: 'Who is it for?',
+  addPet: 'Add a pet',
+  torchOn: 'Switch the torch on',
+  torchOff: 'Switch the torch off',
+  mode: 'What to scan',
+  modes: {
+    barcode: { label: 'Barcode', hint: 'Point at the barcode' },
+    ingredients: { label: 'Ingredient list', hint: 'Fit the whole list in the frame' },
+  },
+  typeBarcode: 'Type the barcode',
+  barcodeHint: 'All the digits under the bars, the outer ones too.',
+  checkBarcode: 'Check this food',
+  typeList: 'Type or paste the list',
+  capture: 'Photograph the list',
+  captureFailed: 'The photo couldn’t be taken. Please try again.',
+  camera: {
+    undetermined: {
+      title: 'Plum needs the camera',
+      message: 'It reads barcodes and ingredient lists right on your phone.',
+      action: 'Allow the camera',
+    },
+    denied: {
+      title: 'The camera is switched off',
+      message: 'Plum needs it to read packs. Allow it in your phone’s settings, or type instead.',
+      action: 'Open settings',
+    },
+    unavailable: {
+      title: 'The camera didn’t start',
+      message: 'Another app may be using it. Try again, or type instead.',
+      action: 'Try again',
+    },
+  },
+  check: {
+    title: 'Check the list',
+    photo: 'Your photo of the ingredient list',
+    reading: 'Plum is reading the label…',
+    compareHint: 'Compare it with the photo, and correct anything Plum misread.',
+    spelling: 'Check the spelling',
+    paste: 'Paste',
+    clipboardEmpty: 'There’s no text to paste. Copy the list first.',
+    usePhoto: 'Use a photo',
+    wholeList: 'This is the whole list',
+    wholeListHint: 'A missing line could hide an allergen.',
+    wholeListRequired: 'Confirm that no ingredient is missing.',
+    submit: 'Get the verdict',
+    retake: 'Try another photo',
+    noText: {
+      title: 'Plum found no text',
+      message: 'Move closer, smooth the pack and avoid glare. Or type the list yourself.',
+    },
+    failed: {
+      title: 'Plum couldn’t read the photo',
+      message: 'Your phone’s text recognition isn’t working right now. You can still type the list.',
+    },
+  },
+};

@@ -1,0 +1,41 @@
+import { PermissionStatus, useCameraPermissions } from 'expo-camera';
+import { useEffect, useState } from 'react';
+
+import { addForegroundListener } from '@/services/appLifecycle';
+import { useServices } from '@/services/AppServices';
+
+export type CameraObstacle = 'undetermined' | 'denied' | 'unavailable';
+
+interface CameraAccess {
+  status: 'checking' | 'granted' | CameraObstacle;
+  /** Takes the step that can remove the current obstacle. */
+  requestAccess: () => unknown;
+  reportMountError: () => void;
+}
+
+/** Requests the camera permission at first use, and reads it again when the user returns from the system settings. */
+export function useCameraAccess(): CameraAccess {
+  const { openSystemSettings } = useServices();
+  const [permission, requestPermission, getPermission] = useCameraPermissions();
+  const [hasMountError, setHasMountError] = useState(false);
+  const isUndetermined = permission?.status === PermissionStatus.UNDETERMINED;
+
+  useEffect(() => {
+    if (isUndetermined) void requestPermission();
+  }, [isUndetermined, requestPermission]);
+
+  useEffect(() => addForegroundListener(() => void getPermission()), [getPermission]);
+
+  function getStatus(): CameraAccess['status'] {
+    if (!permission) return 'checking';
+    if (permission.granted) return hasMountError ? 'unavailable' : 'granted';
+    return isUndetermined ? 'undetermined' : 'denied';
+  }
+
+  function requestAccess(): unknown {
+    if (permission?.granted) return setHasMountError(false);
+    return isUndetermined ? requestPermission() : openSystemSettings();
+  }
+
+  return { status: getStatus(), requestAccess, reportMountError: () => setHasMountError(true) };
+}
