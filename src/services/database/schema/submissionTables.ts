@@ -17,4 +17,5 @@ export const CREATE_SUBMISSION_TABLES = `
   CREATE INDEX submissionsByCreation ON submissions (createdAt, id);
   CREATE INDEX submissionsByBarcode ON submissions (barcode);
   CREATE INDEX submissionsByStatus ON submissions (status);
+  CREATE INDEX submissionsWithPhotoFile ON submissions (photoFileName) WHERE photoFileName IS NOT NULL;
 `;

@@ -1,0 +1,3 @@
+import type { UserSession } from '../UserSession';
+
+export type SubmissionSession = Pick<UserSession, 'database' | 'files' | 'http' | 'signal'>;
