@@ -1,5 +1,9 @@
+import type { ApiSchemas } from '../ApiSchemas';
+
 export type CommunityParamList = {
   ProductSubmission: {
+    /** An unsent or rejected submission to edit. */
+    submissionId?: string;
     barcode?: string;
     name?: string;
     brand?: string;
@@ -9,5 +13,7 @@ export type CommunityParamList = {
   };
   MySubmissions: undefined;
   ModerationQueue: undefined;
+  /** A submission's content never changes, and the review must stay open when it leaves the queue. */
+  SubmissionReview: ApiSchemas['ModerationItem'];
   AllergenAssistant: { petId: string };
 };

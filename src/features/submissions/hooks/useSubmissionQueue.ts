@@ -1,1 +1,11 @@
-export function useSubmissionQueue(): void {}
+import { useEffect } from 'react';
+
+import { addForegroundListener, addReconnectListener } from '@/services/appLifecycle';
+import { useSyncSubmissionsQuery } from '@/store/submissionsApi';
+
+/** Sends queued submissions and fetches decisions at launch, on foreground and on reconnect. */
+export function useSubmissionQueue(): void {
+  const { refetch } = useSyncSubmissionsQuery();
+  useEffect(() => addForegroundListener(refetch), [refetch]);
+  useEffect(() => addReconnectListener(refetch), [refetch]);
+}

@@ -1,3 +1,62 @@
 import type { aiHelp as englishAiHelp } from '../en/aiHelp';
 
-export const aiHelp: typeof englishAiHelp = {};
+export const aiHelp: typeof englishAiHelp = {
+  addManually: 'Allergen selbst eintragen',
+  showPro: 'Bowlwise Pro ansehen',
+  consent: {
+    title: 'Text an einen KI-Dienst senden?',
+    message:
+      'Bei jeder KI-Hilfe gibt Bowlwise den Text aus diesem Feld an einen KI-Dienst weiter, den ein anderes Unternehmen betreiben kann. Dein Konto, deine Tiere und Fotos gehören nicht dazu. Im Profil kannst du das widerrufen.',
+    confirm: 'Zustimmen und senden',
+    cancel: 'Jetzt nicht',
+  },
+  errors: {
+    ai_timeout: 'Die KI-Hilfe hat zu lange gebraucht.',
+    ai_failed: 'Die KI-Hilfe hat keine brauchbare Antwort geliefert.',
+    ai_not_configured: 'Die KI-Hilfe ist für Bowlwise zurzeit nicht eingerichtet.',
+    network_error: 'Die KI-Hilfe ist nicht erreichbar. Prüfe dein Netz.',
+    pro_required: 'Die KI-Hilfe gehört zu Bowlwise Pro.',
+    rate_limited: 'Du hast die KI-Hilfe für heute aufgebraucht.',
+  },
+  report: {
+    title: 'Befund einfügen',
+    message: 'Die KI sucht, worauf {{name}} reagiert. Gespeichert wird nur, was du bestätigst.',
+    label: 'Tierarztbefund',
+    placeholder: 'Brief, E-Mail oder Testergebnis einfügen',
+    hint: 'Namen und Adressen kannst du weglassen.',
+    required: 'Füge zuerst den Text des Befunds ein.',
+    submit: 'Allergene finden',
+    fallback: 'Du kannst Allergene weiterhin selbst eintragen.',
+  },
+  proposals: {
+    title_one: '{{count}} Vorschlag',
+    title_other: '{{count}} Vorschläge',
+    message: 'KI kann sich irren oder etwas übersehen. Vergleiche mit dem Befund.',
+    passage: '„{{passage}}“',
+    addAllergen: '{{allergen}} hinzufügen',
+    skip: 'Auslassen',
+    skipAllergen: '{{allergen}} auslassen',
+    skipped: 'Ausgelassen',
+    undo: 'Rückgängig für {{allergen}}',
+    known: 'Für {{name}} schon erfasst: {{allergens}}.',
+    emptyTitle: 'Keine neuen Allergene',
+    emptyMessage: 'KI kann etwas übersehen. Nennt der Befund ein Allergen, trag es selbst ein.',
+    editReport: 'Zurück zum Befund',
+    leaveTitle_one: '{{count}} Allergen ist noch nicht hinzugefügt',
+    leaveTitle_other: '{{count}} Allergene sind noch nicht hinzugefügt',
+    leaveMessage: 'Scans warnen nur vor Allergenen, die du hinzufügst.',
+    leave: 'Trotzdem verlassen',
+    stay: 'Weiter prüfen',
+  },
+  cleanup: {
+    action: 'Mit KI aufräumen',
+    title: 'Die aufgeräumte Liste',
+    unchangedTitle: 'Dein Text bleibt, wie er ist',
+    verified: 'Alle Allergene und unklaren Angaben, die Plum in deinem Text gefunden hat, sind noch da.',
+    accept: 'Liste übernehmen',
+    dismiss: 'Meinen Text behalten',
+    lostTerms: 'In der Liste der KI fehlt: {{terms}}. Das könnte ein Ergebnis ändern, daher nutzt Bowlwise sie nicht.',
+    noList: 'Die KI-Hilfe hat in diesem Text keine Zutatenliste gefunden.',
+    fallback: 'Du kannst die Liste weiterhin selbst bearbeiten.',
+  },
+};

@@ -1,3 +1,51 @@
 import type { moderation as englishModeration } from '../en/moderation';
 
-export const moderation: typeof englishModeration = {};
+export const moderation: typeof englishModeration = {
+  title: 'Moderation',
+  species: { dog: 'für Hunde', cat: 'für Katzen', both: 'für Hunde und Katzen' },
+  queue: {
+    count_one: '{{count}} wartet',
+    count_other: '{{count}} warten · älteste zuerst',
+    newProduct: 'Neues Produkt',
+    correction: 'Korrektur',
+    noPhoto: 'Kein Foto',
+    emptyTitle: 'Alles erledigt',
+    emptyMessage: 'Kein Produkt wartet auf eine Prüfung.',
+    refresh: 'Erneut nachsehen',
+    forbiddenTitle: 'Nur für die Moderation',
+    forbiddenMessage: 'Mit deinem Konto kannst du keine Produkte prüfen.',
+  },
+  review: {
+    submitted: 'Eingereichter Text',
+    current: 'Bisheriger Text',
+    noIngredients: 'Noch keine Zutaten',
+    noPhoto: 'Es gibt noch kein Foto. Prüfe die Liste anhand einer anderen Quelle.',
+    removed: 'Nicht mehr dabei: {{terms}}',
+    removedHint: 'Ergebnisse können dadurch grün werden. Schau genau hin.',
+    added: 'Neu dabei: {{terms}}.',
+    notUnderstood: 'Plum erkennt hier keine vollständige Zutatenliste. Achte auf Tippfehler und Lücken.',
+    editTitle: 'Bearbeiten',
+    approve: 'Freigeben',
+    approveEdits: 'Mit Änderungen freigeben',
+    reject: 'Ablehnen',
+    outcomes: {
+      approve: 'Freigegeben. Jetzt können es alle scannen.',
+      edit: 'Mit deinen Änderungen freigegeben.',
+      reject: 'Abgelehnt. Deine Begründung wird weitergegeben.',
+    },
+    alreadyDecided: 'Der Beitrag wurde schon entschieden oder zurückgezogen. Deine Entscheidung gilt daher nicht.',
+  },
+  rejection: {
+    title: 'Was stimmt nicht?',
+    reason: 'Begründung',
+    reasonHint: 'Die Person liest das und kann nachbessern.',
+    reasonRequired: 'Schreib, was nicht stimmt.',
+    confirm: 'Beitrag ablehnen',
+    presets: {
+      unreadable: { label: 'Foto unklar', sentence: 'Bitte füge ein scharfes Foto der ganzen Zutatenliste hinzu.' },
+      mismatch: { label: 'Text weicht ab', sentence: 'Der Text passt nicht zum Foto.' },
+      incomplete: { label: 'Unvollständig', sentence: 'Ein Teil der Zutatenliste fehlt.' },
+      notPetFood: { label: 'Kein Tierfutter', sentence: 'Das ist kein Futter für Hunde oder Katzen.' },
+    },
+  },
+};

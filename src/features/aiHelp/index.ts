@@ -1,0 +1,1 @@
+export { IngredientCleanup } from './components/IngredientCleanup';

@@ -1,0 +1,5 @@
+export { IngredientsField } from './components/IngredientsField';
+export { ProductFields } from './components/ProductFields';
+export { RemotePhoto } from './components/RemotePhoto';
+export { formatSubmissionDetails } from './utils/describeSubmission';
+export { createProductSchema, parseProductFormValues, type ProductFormValues } from './utils/submissionForm';
