@@ -39,7 +39,7 @@ export function listCommonestAllergens(species: Species): Allergen[] {
   return COMMONEST_IDS_BY_SPECIES[species].flatMap((id) => getAllergen(id) ?? []);
 }
 
-/** Whether an allergy to `coveringId` includes `coveredId`: the ids are equal, or the first is a group of the second. */
+/** Whether an allergy to `coveringId` includes `coveredId`: it is the same id, or one of its groups. */
 export function coversAllergen(coveringId: string, coveredId: string): boolean {
   return coveringId === coveredId || (getAllergen(coveringId)?.memberIds.some((id) => id === coveredId) ?? false);
 }

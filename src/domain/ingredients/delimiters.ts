@@ -37,7 +37,7 @@ function findMissingDelimiter(terms: Term[], index: number, isBeforeColon: boole
   return startsWord && hasRole(terms[index], ['constituent']) ? 'comma' : undefined;
 }
 
-/** Whether a list and a sentence meet at `term`: at a capital after a line break, or at "meat and animal derivatives". */
+/** Whether a list and a sentence meet at `term`: a capital after a line break, or "meat and animal derivatives". */
 function isSentenceBoundary(previous: Term, term: Term, text: string): boolean {
   if (hasRole(previous, OPEN_ENDED_ROLES) || previous.start === term.start) return false;
   return (

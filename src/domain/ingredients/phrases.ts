@@ -124,7 +124,7 @@ function applyOrigin(
   return hasOtherHead(terms, index + step * (distance + 1), step) ? [refinedId, id] : [refinedId];
 }
 
-/** Returns what the vague term `id` at `terms[index]` stands for in its phrase: nothing if a source makes it specific. */
+/** Returns what the vague term `id` at `terms[index]` stands for: nothing if a source makes it specific. */
 export function resolveVagueTerm(terms: Term[], index: number, id: VagueTermId): VagueTermId[] {
   const term = terms[index] as Term;
   const left = readPhraseSide(terms, index, -1);

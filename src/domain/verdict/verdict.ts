@@ -71,7 +71,7 @@ function isMatch(hit: Hit): boolean {
   return hit.kind === 'match';
 }
 
-/** Keeps one allergy's hits in the displayed text, and one from another text if that is more severe than all of them. */
+/** Keeps one allergy's hits in the displayed text, and one from another text if that is more severe. */
 function removeRedundantHits(hits: Hit[]): Hit[] {
   const severestHit = hits.find(isMatch) ?? hits[0];
   return hits.filter((hit) => hit.source === 'displayText' || hit === severestHit);

@@ -35,7 +35,7 @@ export type VagueTermId =
   | 'fibre'
   | 'derivatives';
 
-export interface VagueTerm {
+interface VagueTerm {
   mayContain: AllergenId[];
   /** A source of these families in the same phrase makes the term specific. Uncatalogued plants count as `other`. */
   specifiedBy: AllergenFamily[];
