@@ -1,0 +1,2 @@
+export { useDocumentExport } from './hooks/useDocumentExport';
+export { formatDocumentFooter, formatMedicationDetails, formatPetDetails } from './utils/documentLabels';
