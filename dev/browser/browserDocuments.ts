@@ -7,8 +7,11 @@ function downloadFile(href: string, download: string): void {
 /** Downloads stand in for the share sheet. A PDF is downloaded as the HTML that a phone would print. */
 export const browserDocuments: DocumentService = {
   shareFile: async ({ uri, fileName }) => downloadFile(uri, fileName),
-  shareText: async ({ text, fileName, mimeType }) =>
-    downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName),
+  shareText: async ({ text, encoding, fileName, mimeType }) =>
+    downloadFile(
+      encoding ? `data:${mimeType};${encoding},${text}` : URL.createObjectURL(new Blob([text], { type: mimeType })),
+      fileName,
+    ),
   sharePdf: ({ html, fileName }) =>
     browserDocuments.shareText({ text: html, fileName: `${fileName}.html`, mimeType: 'text/html' }),
 };

@@ -2,8 +2,10 @@
 export interface DocumentService {
   /** Opens the share sheet for an existing file. */
   shareFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;
-  /** Writes `text` to a file and opens the share sheet for it. */
-  shareText(file: { text: string; fileName: string; mimeType: string }): Promise<void>;
-  /** Prints `html` to a PDF file and opens the share sheet for it. */
+  /** Writes `text` to a file, decoded if `encoding` is set, and opens the share sheet for it. */
+  shareText(file: { text: string; encoding?: 'base64'; fileName: string; mimeType: string }): Promise<void>;
+  /** Prints `html` to an A4 PDF file and opens the share sheet for it. */
   sharePdf(file: { html: string; fileName: string }): Promise<void>;
 }
+
+export const PAGE_MARGIN_PT = 40;
