@@ -1,5 +1,6 @@
 import { getToday } from '@/domain/dates';
 import type { Challenge, EliminationPlan } from '@/domain/records';
+import type { Transaction } from '@/services/database/Database';
 import {
   completeOtherPlans,
   completePlan,
@@ -29,6 +30,14 @@ interface DietHistory {
   otherPlans: EliminationPlan[];
 }
 
+type TrialFoodDraft = Omit<RecordDraft<'trialFood'>, 'id'>;
+
+interface StartPlanArgument {
+  plan: RecordDraft<'eliminationPlan'>;
+  /** An earlier plan's foods, to be copied to `plan`. */
+  trialFoods: TrialFoodDraft[];
+}
+
 type PlanChanges = Pick<EliminationPlan, 'id'> & Partial<Pick<EliminationPlan, 'lengthDays' | 'phase' | 'completedOn'>>;
 
 async function getDietHistory(
@@ -43,10 +52,16 @@ async function getDietHistory(
   };
 }
 
-function startPlan(plan: RecordDraft<'eliminationPlan'>, { database }: EndpointContext): Promise<void> {
+async function saveTrialFood(transaction: Transaction, food: TrialFoodDraft): Promise<void> {
+  const id = await deriveRecordId(food.planId, `food/${food.productBarcode ?? food.personalFoodId ?? food.name}`);
+  await saveRecord(transaction, 'trialFood', { ...food, id });
+}
+
+function startPlan({ plan, trialFoods }: StartPlanArgument, { database }: EndpointContext): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await completeOtherPlans(transaction, plan, getToday());
     await saveRecord(transaction, 'eliminationPlan', plan);
+    for (const food of trialFoods) await saveTrialFood(transaction, { ...food, petId: plan.petId, planId: plan.id });
   });
 }
 
@@ -56,11 +71,6 @@ async function saveDailyCheck(
 ): Promise<void> {
   const id = await deriveRecordId(check.planId, check.date);
   await database.runTransaction((transaction) => saveRecord(transaction, 'dailyCheck', { ...check, id }));
-}
-
-async function saveTrialFood(food: Omit<RecordDraft<'trialFood'>, 'id'>, { database }: EndpointContext): Promise<void> {
-  const id = await deriveRecordId(food.planId, `food/${food.productBarcode ?? food.personalFoodId ?? food.name}`);
-  await database.runTransaction((transaction) => saveRecord(transaction, 'trialFood', { ...food, id }));
 }
 
 export const {
@@ -128,7 +138,12 @@ export const {
       ),
       invalidatesTags: ['challenge', 'eliminationPlan'],
     }),
-    saveTrialFood: build.mutation({ queryFn: createQueryFn(saveTrialFood), invalidatesTags: ['trialFood'] }),
+    saveTrialFood: build.mutation({
+      queryFn: createQueryFn((food: TrialFoodDraft, { database }) =>
+        database.runTransaction((transaction) => saveTrialFood(transaction, food)),
+      ),
+      invalidatesTags: ['trialFood'],
+    }),
     deleteTrialFood: build.mutation({
       queryFn: createQueryFn((trialFoodId: string, { database }) =>
         database.runTransaction((transaction) => deleteRecord(transaction, 'trialFood', trialFoodId)),

@@ -14,7 +14,7 @@ export interface Diet {
 // Two phones can each start a plan offline. This order makes both pick the same one as current after sync.
 const PLAN_ORDER = "ORDER BY phase = 'done', createdAt DESC, id";
 
-async function loadDiet(reader: SqlReader, plan: EliminationPlan): Promise<Diet> {
+export async function loadDiet(reader: SqlReader, plan: EliminationPlan): Promise<Diet> {
   const condition = 'petId = ? AND planId = ?';
   const parameters = [plan.petId, plan.id];
   return {

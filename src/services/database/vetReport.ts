@@ -56,7 +56,7 @@ export async function loadReportRecords(reader: SqlReader, { petId, startDate }:
        count(*) OVER () AS foodCount, sum(sum(tolerance != 'good')) OVER () AS reactionCount
      FROM diaryEntries WHERE deletedAt IS NULL AND petId = ? AND date >= ?
      GROUP BY coalesce(productBarcode, personalFoodId, lower(foodText))
-     ORDER BY badCount DESC, mildCount DESC, goodCount DESC, foodText LIMIT ?`,
+     ORDER BY badCount DESC, mildCount DESC, lastDate DESC LIMIT ?`,
     [petId, startTimestamp, MAX_FOOD_COUNT],
   );
 

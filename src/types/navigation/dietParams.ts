@@ -1,3 +1,6 @@
 export type DietParamList = {
-  EliminationDiet: { petId: string };
+  /** `planId` defaults to the pet's current plan. */
+  EliminationDiet: { petId: string; planId?: string };
+  DietWizard: { petId: string; restartedPlanId?: string };
+  DailyChecks: { petId: string; planId: string };
 };

@@ -14,7 +14,9 @@ import type { LocalDate } from '@/domain/records';
 import { MissingPetScreen, ReadOnlyBanner } from '@/features/pets';
 import { useToday } from '@/services/useToday';
 import { useGetDietHistoryQuery } from '@/store/eliminationDietApi';
+import { useAppDispatch } from '@/store/hooks';
 import { usePet } from '@/store/petHooks';
+import { runSync } from '@/store/syncThunks';
 import { spacing } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -28,7 +30,7 @@ export function DailyChecksScreen({ route }: ScreenProps<'DailyChecks'>): ReactE
   const today = useToday();
   const contentStyle = useListContentStyle();
   const pet = usePet(route.params.petId);
-  const syncNow = async (): Promise<void> => {};
+  const dispatch = useAppDispatch();
   const { currentData: history, isError, refetch } = useGetDietHistoryQuery(route.params);
   const [editedDate, setEditedDate] = useState<LocalDate | null>(null);
   if (!pet) return <MissingPetScreen />;
@@ -53,7 +55,7 @@ export function DailyChecksScreen({ route }: ScreenProps<'DailyChecks'>): ReactE
         )}
         ListHeaderComponent={<ReadOnlyBanner pet={pet} />}
         ListHeaderComponentStyle={pet.isReadOnly && { marginBottom: spacing.md }}
-        refreshControl={<AppRefreshControl onRefresh={syncNow} />}
+        refreshControl={<AppRefreshControl onRefresh={() => dispatch(runSync())} />}
         contentContainerStyle={contentStyle}
       />
       {editedDate && (

@@ -4,18 +4,18 @@ import { analyzeFood, summarizeFood } from '@/domain/verdict';
 import type { Diet } from '@/services/database/diets';
 
 import { listRunningChallenges } from './dietDays';
+import { isSameName, listIngredientAllergenIds } from './ingredients';
 
 /** `name` identifies the food only when both references are null. */
 export type DietFood = FoodReference & { name?: string };
 
 export type TrialFoodStatus = 'trialFood' | 'outsideDiet';
 
+// A treat has more ingredients than its name says, and breaks a trial.
+const TREAT_PATTERN = /treat|chew|snack|stick|biscuit|lecker|keks|\bkau/i;
+
 function isFreeText({ productBarcode, personalFoodId }: FoodReference): boolean {
   return !productBarcode && !personalFoodId;
-}
-
-function isSameName(firstName: string, secondName = ''): boolean {
-  return firstName.trim().toLowerCase() === secondName.trim().toLowerCase();
 }
 
 export function findTrialFood({ trialFoods }: Diet, food: DietFood): TrialFood | undefined {
@@ -31,14 +31,17 @@ export function findTrialFood({ trialFoods }: Diet, food: DietFood): TrialFood |
 function describesPlanFood(diet: Diet, foodText: string): boolean {
   const { protein, carb, prescribedFood } = diet.plan;
   if (prescribedFood && isSameName(prescribedFood, foodText)) return true;
+  if (TREAT_PATTERN.test(foodText)) return false;
 
-  const allowedIds = [protein, carb, ...listRunningChallenges(diet).map((challenge) => challenge.allergenId)];
-  const summary = summarizeFood(analyzeFood({ ingredientsText: foodText }));
+  const ingredients = [protein, carb, ...listRunningChallenges(diet).map((challenge) => challenge.allergenId)];
+  const allowedIds = ingredients.filter((ingredient) => ingredient !== null).flatMap(listIngredientAllergenIds);
+  const analysis = analyzeFood({ ingredientsText: foodText });
+  const summary = summarizeFood(analysis);
   return (
-    summary.isUnderstood &&
+    analysis.unrecognizedRanges.length === 0 &&
     summary.namedAllergenIds.length > 0 &&
     [...summary.namedAllergenIds, ...summary.possibleAllergenIds].every((id) =>
-      allowedIds.some((allowedId) => allowedId !== null && coversAllergen(id, allowedId)),
+      allowedIds.some((allowedId) => coversAllergen(id, allowedId)),
     )
   );
 }

@@ -26,13 +26,15 @@ export function ShareableCard({ facts, header }: { facts: CardFacts; header: Rea
             variant="secondary"
             icon={ImageIcon}
             label={t('emergencyCard.shareImage')}
-            isLoading={imageExport.isPending} isDisabled={pdfExport.isPending}
+            isLoading={imageExport.isPending}
+            isDisabled={pdfExport.isPending}
             onPress={imageExport.startExport}
           />
           <Button
             icon={FileText}
             label={t('emergencyCard.sharePdf')}
-            isLoading={pdfExport.isPending} isDisabled={imageExport.isPending}
+            isLoading={pdfExport.isPending}
+            isDisabled={imageExport.isPending}
             onPress={pdfExport.startExport}
           />
         </ButtonRow>

@@ -15,7 +15,11 @@ interface CardSharing {
   pdfExport: DocumentExport;
 }
 
-export function useCardSharing(content: CardContent, photoAttachmentId: string | null, cardRef: RefObject<View | null>): CardSharing {
+export function useCardSharing(
+  content: CardContent,
+  photoAttachmentId: string | null,
+  cardRef: RefObject<View | null>,
+): CardSharing {
   const { t } = useTranslation();
   const { currentData: photoUri } = useGetPhotoDataUriQuery(photoAttachmentId ?? skipToken);
   const baseName = t('emergencyCard.fileName', { name: content.title });
@@ -25,7 +29,9 @@ export function useCardSharing(content: CardContent, photoAttachmentId: string |
     const text = await captureRef(cardRef, { format: 'png', result: 'base64', useRenderInContext: true });
     await documents.shareText({ text, encoding: 'base64', fileName: `${baseName}.png`, mimeType: 'image/png' });
   });
-  const pdfExport = useDocumentExport((documents) => documents.sharePdf({ html: renderCardHtml(content, photoUri), fileName: `${baseName}.pdf` }));
+  const pdfExport = useDocumentExport((documents) =>
+    documents.sharePdf({ html: renderCardHtml(content, photoUri), fileName: `${baseName}.pdf` }),
+  );
 
   return { imageExport, pdfExport };
 }

@@ -54,7 +54,7 @@ export function useVetReport(petId: string): VetReportState {
     if (!report) return;
     const fileName = `${t('vetReport.fileName', { name: report.pet.name })} ${today}.pdf`;
     await documents.sharePdf({ html: renderReportHtml(report), fileName });
-});
+  });
 
   return {
     pet,

@@ -18,7 +18,7 @@ interface Series {
 }
 
 interface LineChart {
-  /** At least two for each axis, ascending. The first and the last bound the axis. */
+  /** At least two for each axis. The outermost ones bound the axis. */
   xTicks: Tick[];
   yTicks: Tick[];
   series: Series[];
@@ -27,8 +27,9 @@ interface LineChart {
 }
 
 function createScale(ticks: Tick[], startPosition: number, endPosition: number): (value: number) => number {
-  const minValue = ticks[0].value;
-  const valueRange = ticks[ticks.length - 1].value - minValue;
+  const tickValues = ticks.map(({ value }) => value);
+  const minValue = Math.min(...tickValues);
+  const valueRange = Math.max(...tickValues) - minValue;
   return (value) => Math.round(startPosition + ((value - minValue) / valueRange) * (endPosition - startPosition));
 }
 

@@ -13,8 +13,11 @@ const TICK_FRACTIONS = [0, 0.5, 1];
 /** Keeps a change of a few grams from filling the chart's height. */
 const AXIS_MARGIN_RATIO = 0.05;
 
-function renderWeightChart({ weightPoints, weightUnit }: VetReport): Html {
-  const firstDate = weightPoints[0].date;
+function renderWeightChart({ weightPoints, weightUnit }: VetReport): Html | null {
+  const firstDate = weightPoints.at(0)?.date;
+  const lastDate = weightPoints.at(-1)?.date;
+  if (!firstDate || !lastDate || firstDate === lastDate) return null;
+
   const points = weightPoints.map(({ date, kg }) => ({ x: countDaysBetween(firstDate, date), y: kg }));
   const weightsKg = weightPoints.map(({ kg }) => kg);
   const minKg = Math.floor(Math.min(...weightsKg) * (1 - AXIS_MARGIN_RATIO) * 10) / 10;
@@ -22,7 +25,7 @@ function renderWeightChart({ weightPoints, weightUnit }: VetReport): Html {
 
   return renderLineChart({
     xTicks: TICK_FRACTIONS.map((fraction) => {
-      const dayOffset = Math.round(fraction * points[points.length - 1].x);
+      const dayOffset = Math.round(fraction * countDaysBetween(firstDate, lastDate));
       return { value: dayOffset, label: formatDisplayDate(addLocalDays(firstDate, dayOffset)) };
     }),
     yTicks: TICK_FRACTIONS.map((fraction) => {
@@ -41,8 +44,7 @@ export function renderWeightSection(report: VetReport): Html {
   return html`
     <div class="unbroken">
       <h2>${i18n.t('vetReport.weight')}</h2>
-      ${report.weightPoints.length > 1 && renderWeightChart(report)}
-      ${renderTable(columns, cells.length > 0 ? [cells] : [])}
+      ${renderWeightChart(report)} ${renderTable(columns, cells.length > 0 ? [cells] : [])}
     </div>
   `;
 }

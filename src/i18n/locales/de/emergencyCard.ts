@@ -1,3 +1,30 @@
 import type { emergencyCard as englishEmergencyCard } from '../en/emergencyCard';
 
-export const emergencyCard: typeof englishEmergencyCard = {};
+export const emergencyCard: typeof englishEmergencyCard = {
+  title: 'Notfallkarte',
+  fileName: 'Notfallkarte {{name}}',
+  eyebrow: 'Im Notfall',
+  doNotFeed: 'Nicht füttern',
+  allergies: 'Allergien',
+  diet: 'Ausschlussdiät',
+  feedOnly: 'Nur {{food}} füttern, keine Leckerlis.',
+  feedOnlyFrom: 'Ab {{date}} nur {{food}} füttern, keine Leckerlis.',
+  trialFoods: 'Erlaubt: {{foods}}.',
+  challenge: 'Es läuft ein Test mit {{allergen}}. Bitte nur nach Rücksprache füttern.',
+  medication: 'Medikamente',
+  owner: 'Gehört zu',
+  microchip: 'Mikrochip',
+  noneRecorded: 'Nichts eingetragen',
+  footer: 'Bowlwise vergleicht nur Zutatenlisten und ersetzt keinen tierärztlichen Rat. Stand: {{date}}.',
+  shareImage: 'Als Bild',
+  sharePdf: 'Als PDF',
+  missing: {
+    message: 'Bevor du sie teilst: Die Karte ist noch ohne {{facts}}.',
+    add: 'Angaben ergänzen',
+    ownerPhone: { label: 'Deine Telefonnummer', inline: 'deine Telefonnummer' },
+    vetPhone: { label: 'Telefonnummer der Praxis', inline: 'Praxisnummer' },
+    allergies: { label: 'Allergien', inline: 'Allergien' },
+    weight: { label: 'Gewicht', inline: 'Gewicht' },
+    chipNumber: { label: 'Chipnummer', inline: 'Chipnummer' },
+  },
+};
