@@ -3,7 +3,7 @@ import type { SyncRecord } from '../../src/modules/records/recordTypes.js';
 
 export const EARLIER_TIME = '2026-03-01T07:00:00.000Z';
 export const BASE_TIME = '2026-03-01T08:00:00.000Z';
-export const LATER_TIME = '2026-03-01T09:00:00.000Z';
+const LATER_TIME = '2026-03-01T09:00:00.000Z';
 
 const FOOD_REFERENCE = { productBarcode: '4006381333931', personalFoodId: null };
 
