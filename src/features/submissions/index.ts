@@ -1,4 +1,3 @@
-export { IngredientsField } from './components/IngredientsField';
 export { ProductFields } from './components/ProductFields';
 export { RemotePhoto } from './components/RemotePhoto';
 export { formatSubmissionDetails } from './utils/describeSubmission';

@@ -93,7 +93,12 @@ export async function countSubmissions(reader: SqlReader, condition: string): Pr
 
 /** Counts the submissions whose text or photo exists only on this phone. */
 export function countUnsentSubmissions(reader: SqlReader): Promise<number> {
-  return countSubmissions(reader, `${UNSENT_CONDITION} OR photoFileName IS NOT NULL`);
+  // With OR instead of UNION, SQLite scans the whole table.
+  return countSubmissions(
+    reader,
+    `id IN (SELECT id FROM submissions WHERE ${UNSENT_CONDITION}
+            UNION ALL SELECT id FROM submissions WHERE photoFileName IS NOT NULL)`,
+  );
 }
 
 /** Makes the open submission for `barcode`, if there is one, the text that this user's verdicts rest on. */

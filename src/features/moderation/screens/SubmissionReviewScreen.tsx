@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ButtonRow, FormSubmitButton, IconButton, NavigationHeader, Screen } from '@/components';
-import { IngredientsField, ProductFields } from '@/features/submissions';
+import { IngredientsField } from '@/features/products';
+import { ProductFields } from '@/features/submissions';
 import type { ScreenProps } from '@/types/navigation';
 
 import { ProductTextCard } from '../components/ProductTextCard';

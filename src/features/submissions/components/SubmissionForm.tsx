@@ -1,5 +1,4 @@
 import { FormikProvider } from 'formik';
-import Barcode from 'lucide-react-native/icons/barcode';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
@@ -7,12 +6,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FormSubmitButton, FormTextField, NavigationHeader, Screen, Section } from '@/components';
+import { Banner, FormSubmitButton, NavigationHeader, Screen, Section } from '@/components';
 import { IngredientCleanup } from '@/features/aiHelp';
+import { BarcodeField, IngredientsField } from '@/features/products';
 import { useIsOnline } from '@/services/appLifecycle';
 import type { EditedSubmission } from '@/store/submissionsApi';
 
-import { IngredientsField } from './IngredientsField';
 import { PhotoField } from './PhotoField';
 import { ProductFields } from './ProductFields';
 import { useSubmissionForm } from '../hooks/useSubmissionForm';
@@ -50,11 +49,11 @@ export function SubmissionForm({ params, previous }: SubmissionFormProps): React
           />
         )}
         {!isOnline && <Banner tone="neutral" icon={WifiOff} message={t('submissions.form.offline')} />}
-        <FormTextField name="barcode" label={t('products.barcode.label')} icon={Barcode} inputMode="numeric" />
+        <BarcodeField />
         <ProductFields />
         <Section title={t('submissions.form.panel')}>
           <PhotoField previous={previous} onPick={attachPhoto} />
-          <IngredientsField />
+          <IngredientsField hint={t('submissions.form.ingredientsHint')} />
           <IngredientCleanup name="ingredientsText" />
         </Section>
       </Screen>

@@ -2,8 +2,8 @@ import { type AnyObjectSchema, object, string } from 'yup';
 
 import { createTextSchema } from '@/components';
 import { normalizeBarcode } from '@/domain/barcodes';
-import { MAX_DOCUMENT_LENGTH, MAX_LINE_LENGTH } from '@/domain/limits';
-import { createBarcodeSchema } from '@/features/products';
+import { MAX_LINE_LENGTH } from '@/domain/limits';
+import { createBarcodeSchema, createIngredientsSchema } from '@/features/products';
 import { i18n } from '@/i18n';
 import type { Product } from '@/services/database/products';
 import type { ProductDetails, Submission } from '@/services/database/submissions';
@@ -25,7 +25,7 @@ export function createProductSchema(): AnyObjectSchema {
     name: createTextSchema(MAX_LINE_LENGTH).required(i18n.t('submissions.form.nameRequired')),
     brand: createTextSchema(MAX_LINE_LENGTH),
     species: string().required(i18n.t('submissions.form.speciesRequired')),
-    ingredientsText: createTextSchema(MAX_DOCUMENT_LENGTH).required(i18n.t('submissions.form.ingredientsRequired')),
+    ingredientsText: createIngredientsSchema(),
   });
 }
 
