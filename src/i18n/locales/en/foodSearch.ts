@@ -1,1 +1,34 @@
-export const foodSearch = {};
+export const foodSearch = {
+  title: 'Find a food',
+  search: 'Search by name or brand',
+  species: { dog: 'Dog food for {{name}}', cat: 'Cat food for {{name}}' },
+  without: 'No {{allergen}} listed',
+  sections: { region: 'Sold in your country', other: 'More foods', all: 'Best quality first' },
+  score: 'Quality score {{score}} of 100',
+  credit: 'Product data: Open Pet Food Facts (ODbL)',
+  notListed: 'Not in the list?',
+  checkList: 'Check an ingredient list',
+  checkListMessage: 'Photograph any pack for a verdict',
+  dietTitle: '{{name}} is on an elimination diet',
+  dietMessage: 'Stay with {{food}} for now. Any other food is for afterwards.',
+  preparing: 'Plum is reading the labels…',
+  stillPreparing: 'Plum is still reading labels, so more foods may appear.',
+  incomplete: 'Only some of the foods are on this phone so far.',
+  notDownloaded: 'The foods aren’t here yet',
+  offline: 'Go online once to load them. After that, this works without a signal.',
+  failed: 'They couldn’t be loaded just now. Please try again in a moment.',
+  noAllergies: 'Add an allergen, and Plum finds the foods that don’t list it.',
+  noFood: {
+    title: 'No match on our shelves',
+    message: 'None of the foods we know is green for {{name}}. Shops have many more, and Plum can read any pack.',
+  },
+  noMatch: {
+    title: 'Nothing green by that name',
+    message: 'We don’t know that food, or it isn’t green for {{name}}. Plum can read the pack for you.',
+  },
+  unknownAllergen: {
+    title: 'Plum can’t check every allergen',
+    message: 'This version doesn’t know one of {{name}}’s allergens. Update Bowlwise, or check the list of allergies.',
+    action: 'See the allergies',
+  },
+};

@@ -1,0 +1,1 @@
+export { OpenDataCredit } from './components/OpenDataCredit';

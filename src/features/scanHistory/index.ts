@@ -1,0 +1,1 @@
+export { RecentScans } from './components/RecentScans';
