@@ -5,9 +5,12 @@ export const MIN_REACTION_DAY_COUNT = 3;
 export const MIN_GOOD_DAY_COUNT = 5;
 
 /** Pets differ in how long after a meal they react, so each of these delays is tried. 0 is the same day. */
-const DELAY_RANGES = [0, 1, 2, 3, 4, 5].map((minDelayDays) => ({ minDelayDays, maxDelayDays: minDelayDays + 2 }));
+const DELAY_RANGES = [0, 1, 2, 3, 4, 5, 6, 7].map((maxDelayDays) => ({
+  minDelayDays: Math.max(0, maxDelayDays - 2),
+  maxDelayDays,
+}));
 /** Calibrated with scripts/bench/triggers.ts, so that random reactions rarely reach it. */
-const MIN_EVIDENCE = 4;
+const MIN_EVIDENCE = 4.25;
 /** The bonus of the species' commonest allergen. It decides between ingredients that are always eaten together. */
 const MAX_PREVALENCE_BONUS = 2;
 const MAX_FLARE_DAY_COUNT = 2;

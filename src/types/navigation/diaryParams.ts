@@ -5,6 +5,7 @@ export type DiaryParamList = {
     foodText?: string;
     productBarcode?: string;
     personalFoodId?: string;
+    amountGrams?: number;
   };
   PossibleTriggers: { petId: string };
 };

@@ -1,0 +1,40 @@
+import Barcode from 'lucide-react-native/icons/barcode';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field, IconButton, ListRow, RowGroup } from '@/components';
+import { analyzeFood, computeVerdict } from '@/domain/verdict';
+import { describeVerdict } from '@/features/products';
+import type { DiaryFood } from '@/services/database/diaryEntries';
+import type { PetProfile } from '@/services/database/pets';
+import { buildFoodInput } from '@/services/database/products';
+import { useGetFoodSourcesQuery } from '@/store/productsApi';
+
+interface SelectedFoodProps {
+  pet: PetProfile;
+  food: DiaryFood;
+  onClear: () => unknown;
+}
+
+/** A product or a saved food, with its verdict for the pet. */
+export function SelectedFood({ pet, food, onClear }: SelectedFoodProps): ReactElement {
+  const { t } = useTranslation();
+  const { productBarcode, personalFoodId } = food;
+  const { currentData: sources } = useGetFoodSourcesQuery({ productBarcode, personalFoodId });
+  const verdict = sources && describeVerdict(computeVerdict(analyzeFood(buildFoodInput(sources)), pet.allergies), pet);
+
+  return (
+    <Field label={t('diary.editor.food')}>
+      <RowGroup>
+        <ListRow
+          icon={verdict?.icon ?? Barcode}
+          tone={verdict?.tone ?? 'neutral'}
+          title={food.foodText}
+          subtitle={verdict?.title}
+          action={<IconButton icon={X} variant="plain" label={t('diary.editor.changeFood')} onPress={onClear} />}
+        />
+      </RowGroup>
+    </Field>
+  );
+}
