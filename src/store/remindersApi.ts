@@ -6,11 +6,21 @@ import {
   listPastReminders,
   listReminderDoses,
 } from '@/services/database/reminders';
-import { deriveRecordId } from '@/services/ids';
+import { createRecordId, deriveRecordId } from '@/services/ids';
 
 import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
 
 type DoseDraft = Pick<Dose, 'petId' | 'reminderId' | 'scheduledAt' | 'givenAt' | 'givenByName'>;
+
+/** A record's `petId` is immutable, so a reminder moves to another pet under a new id. */
+function saveReminder(draft: RecordDraft<'reminder'>, { database }: EndpointContext): Promise<Reminder> {
+  return database.runTransaction(async (transaction) => {
+    const previous = await findRecord(transaction, 'reminder', draft.id);
+    if (!previous || previous.petId === draft.petId) return saveRecord(transaction, 'reminder', draft);
+    await deleteRecord(transaction, 'reminder', previous.id);
+    return saveRecord(transaction, 'reminder', { ...draft, id: createRecordId() });
+  });
+}
 
 /** Keeps a dose that sync has delivered since the screen last rendered, so that the first giver stays on record. */
 async function saveDose(draft: DoseDraft, { database }: EndpointContext): Promise<Dose> {
@@ -53,17 +63,12 @@ export const {
       providesTags: ['dose'],
     }),
     listReminderDoses: build.query({
-      queryFn: createQueryFn((filter: { reminderId: string; limit: number }, { database }) =>
+      queryFn: createQueryFn((filter: { reminderId: string; dayCount: number }, { database }) =>
         listReminderDoses(database, filter),
       ),
       providesTags: ['dose'],
     }),
-    saveReminder: build.mutation({
-      queryFn: createQueryFn((reminder: RecordDraft<'reminder'>, { database }) =>
-        database.runTransaction((transaction) => saveRecord(transaction, 'reminder', reminder)),
-      ),
-      invalidatesTags: ['reminder'],
-    }),
+    saveReminder: build.mutation({ queryFn: createQueryFn(saveReminder), invalidatesTags: ['reminder'] }),
     // It changes no other field, which is the only edit that the server accepts for a read-only pet.
     setReminderActive: build.mutation({
       queryFn: createQueryFn(({ id, active }: Pick<Reminder, 'id' | 'active'>, { database }) =>

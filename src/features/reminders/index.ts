@@ -1,2 +1,6 @@
+export { OccurrenceRow } from './components/OccurrenceRow';
+export { RecordPlaceholder } from './components/RecordPlaceholder';
 export { useCurrentMedications } from './hooks/useCurrentMedications';
-export { formatSchedule } from './utils/formatSchedule';
+export { useNotificationPermission } from './hooks/useNotificationPermission';
+export { useTodayOccurrences } from './hooks/useTodayOccurrences';
+export { formatOccurrenceTime, formatSchedule } from './utils/formatSchedule';

@@ -1,3 +1,4 @@
+import { MAX_ADDITIONAL_TIME_COUNT } from '@/domain/limits';
 import type { Dose, LocalDate, Reminder } from '@/domain/records';
 
 import type { SqlReader } from './Database';
@@ -24,10 +25,11 @@ export function listDosesSince(reader: SqlReader, startDate: LocalDate): Promise
   return selectRecords(reader, 'dose', 'scheduledAt >= ?', [startDate]);
 }
 
-/** Returns the latest `limit` doses, latest first. */
+/** Returns the latest doses: enough to cover `dayCount` days with doses, however many each day has. */
 export function listReminderDoses(
   reader: SqlReader,
-  { reminderId, limit }: { reminderId: string; limit: number },
+  { reminderId, dayCount }: { reminderId: string; dayCount: number },
 ): Promise<Dose[]> {
+  const limit = dayCount * (MAX_ADDITIONAL_TIME_COUNT + 1);
   return selectRecords(reader, 'dose', 'reminderId = ? ORDER BY scheduledAt DESC LIMIT ?', [reminderId, limit]);
 }

@@ -1,3 +1,7 @@
+import type { Reminder } from '@/domain/records';
+
 export type ReminderParamList = {
-  ReminderEditor: { petId: string; reminderId?: string };
+  ReminderDetail: { reminderId: string };
+  /** `type` is the initial type of a new reminder. */
+  ReminderEditor: { petId: string; reminderId?: string; type?: Reminder['type'] };
 };

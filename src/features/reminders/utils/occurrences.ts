@@ -7,6 +7,8 @@ import type { LocalDate, LocalDateTime, LocalTime, Reminder } from '@/domain/rec
 export type Schedule = Pick<Reminder, 'at' | 'additionalTimes' | 'repeat' | 'endDate'>;
 
 const DAYS_PER_WEEK = 7;
+export const MIN_DAYS_PER_MONTH = 28;
+const MAX_DAYS_PER_MONTH = 31;
 
 export function getDatePart(dateTime: LocalDateTime): LocalDate {
   return dateTime.slice(0, 10);
@@ -62,4 +64,13 @@ export function findNextOccurrence(schedule: Schedule, after: LocalDateTime): Lo
   if (sameDayOccurrence) return sameDayOccurrence;
   const nextDate = findOccurrenceDate(schedule, addLocalDays(date, 1));
   return nextDate && `${nextDate}T${listTimes(schedule)[0]}`;
+}
+
+/** Returns the last date with an occurrence in the month before `date`. */
+export function findPreviousOccurrenceDate(schedule: Schedule, date: LocalDate): LocalDate | null {
+  for (let dayCount = 1; dayCount <= MAX_DAYS_PER_MONTH; dayCount += 1) {
+    const previousDate = addLocalDays(date, -dayCount);
+    if (findOccurrenceDate(schedule, previousDate) === previousDate) return previousDate;
+  }
+  return null;
 }
