@@ -1,4 +1,4 @@
-import type { Attachment, LocalDate } from '@/domain/records';
+import type { Attachment, LocalDate, Vaccination } from '@/domain/records';
 import { addAttachment, deleteAttachmentFiles, type PickedFile } from '@/services/database/attachments';
 import type { Transaction } from '@/services/database/Database';
 import {
@@ -10,6 +10,12 @@ import {
   sampleWeights,
 } from '@/services/database/healthRecords';
 import { deleteRecord, findRecord, type RecordDraft, saveRecord } from '@/services/database/records';
+import {
+  deleteVaccination,
+  findVaccinationReminder,
+  saveVaccination,
+  saveVaccinationReminder,
+} from '@/services/database/vaccinations';
 
 import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
 
@@ -58,12 +64,14 @@ export const {
   useGetAttachmentQuery,
   useGetFindingQuery,
   useGetLatestWeightQuery,
+  useGetVaccinationReminderQuery,
   useListFindingsQuery,
   useListVaccinationsQuery,
   useListWeightEntriesQuery,
   useSampleWeightsQuery,
   useSaveFindingMutation,
   useSaveVaccinationMutation,
+  useSaveVaccinationReminderMutation,
   useSaveWeightEntryMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -102,15 +110,25 @@ export const {
     }),
     saveVaccination: build.mutation({
       queryFn: createQueryFn((vaccination: RecordDraft<'vaccination'>, { database }) =>
-        database.runTransaction((transaction) => saveRecord(transaction, 'vaccination', vaccination)),
+        database.runTransaction((transaction) => saveVaccination(transaction, vaccination)),
       ),
-      invalidatesTags: ['vaccination'],
+      invalidatesTags: ['vaccination', 'reminder'],
     }),
     deleteVaccination: build.mutation({
       queryFn: createQueryFn((vaccinationId: string, { database }) =>
-        database.runTransaction((transaction) => deleteRecord(transaction, 'vaccination', vaccinationId)),
+        database.runTransaction((transaction) => deleteVaccination(transaction, vaccinationId)),
       ),
-      invalidatesTags: ['vaccination'],
+      invalidatesTags: ['vaccination', 'reminder'],
+    }),
+    getVaccinationReminder: build.query({
+      queryFn: createQueryFn((vaccinationId: string, { database }) => findVaccinationReminder(database, vaccinationId)),
+      providesTags: ['reminder'],
+    }),
+    saveVaccinationReminder: build.mutation({
+      queryFn: createQueryFn(({ vaccination, title }: { vaccination: Vaccination; title: string }, { database }) =>
+        database.runTransaction((transaction) => saveVaccinationReminder(transaction, vaccination, title)),
+      ),
+      invalidatesTags: ['reminder'],
     }),
     listFindings: build.query({
       queryFn: createQueryFn((page: PetPage, { database }) => listFindings(database, page)),

@@ -1,1 +1,2 @@
+export { useHealthSummary } from './hooks/useHealthSummary';
 export { convertFromKg, formatWeight } from './utils/weights';
