@@ -1,0 +1,2 @@
+export { SyncStatusPill } from './components/SyncStatusPill';
+export { SyncStatusRow } from './components/SyncStatusRow';
