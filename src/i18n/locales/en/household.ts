@@ -1,1 +1,125 @@
-export const household = {};
+export const household = {
+  title: 'Household',
+  intro: {
+    title: 'Care for them together',
+    message: 'Up to four people share the same pets, each on their own phone.',
+    pets: { title: 'One record for each pet', message: 'Allergies, diary and health, kept in step' },
+    doses: { title: 'See who gave the dose', message: 'Everyone has the same reminders' },
+    plan: { title: 'Joining is free', message: 'Only the creator needs Pro' },
+  },
+  offline: {
+    title: 'You’re offline',
+    message: 'Members and invites need a connection. Your pets work as usual.',
+  },
+  create: {
+    action: 'Create a household',
+    title: 'Create a household?',
+    message_one:
+      '{{names}} moves into the household with all records. Everyone who joins can see and edit them, and they stay there if you leave.',
+    message_other:
+      '{{names}} move into the household with all their records. Everyone who joins can see and edit them, and they stay there if you leave.',
+    noPetsMessage: 'You get a code to invite up to three people. They can see and edit the pets you share.',
+    confirm: 'Create',
+    done: 'Your household is ready',
+  },
+  join: {
+    action: 'Join with a code',
+    title: 'Join a household',
+    hint: 'Ask someone in the household for it. Your own pets stay private until you share them.',
+    codeLength: 'Enter the {{length}} letters and digits of the code.',
+    confirm: 'Join',
+    done: 'You’ve joined the household',
+  },
+  invite: {
+    title: 'Invite code',
+    codeLabel: 'Invite code: {{code}}',
+    expiry: 'Works until {{date}}, {{time}}',
+    share: 'Share code',
+    copy: 'Copy code',
+    copied: 'Invite code copied',
+    // parseInviteCode expects the code after the only colon.
+    invitation:
+      'Join my household in Bowlwise! Open Profile, then Household, tap “Join with a code” and enter: {{code}}',
+  },
+  renew: {
+    action: 'New code',
+    title: 'Get a new code?',
+    message: 'The current code stops working. The new one works for 48 hours.',
+    confirm: 'Get a new code',
+    done: 'Your new code is ready',
+  },
+  expired: {
+    title: 'The invite code has expired',
+    message: 'To invite someone, ask {{name}} for a new one.',
+    creatorMessage: 'A code works for 48 hours. Get a new one to invite someone.',
+  },
+  full: { title: 'Full house', message: 'A household holds four people, so nobody else can join.' },
+  suspended: {
+    title: 'Invites are paused',
+    message: '{{name}} leads this household and doesn’t have Pro. Everyone stays, and two shared pets stay editable.',
+    creatorMessage: 'Inviting needs Pro. Everyone stays, two shared pets stay editable, and nothing is deleted.',
+    action: 'See Pro',
+  },
+  members: {
+    title: 'Members · {{memberCount}} of {{max}}',
+    self: '{{name}} (you)',
+    creator: 'Creator',
+    joined: 'Joined {{date}}',
+  },
+  remove: {
+    action: 'Remove {{name}}',
+    title: 'Remove {{name}}?',
+    message: '{{name}} loses access to the shared pets, which all stay here. The invite code is replaced.',
+    done: '{{name}} is removed',
+  },
+  pets: {
+    shared: 'Shared pets',
+    personal: 'Only yours',
+    emptyTitle: 'No shared pets yet',
+    emptyMessage: 'Every member can share their own pets here.',
+  },
+  share: {
+    action: 'Share {{name}}',
+    title: 'Share {{name}}?',
+    message:
+      'Everyone in the household can see and edit all records. {{name}} then stays with the household, even if you leave.',
+    limitMessage:
+      'Everyone in the household can see all records, and {{name}} stays there even if you leave. While the creator doesn’t have Pro, only two shared pets are editable.',
+    confirm: 'Share with household',
+    done: '{{name}} is shared',
+  },
+  leave: {
+    action: 'Leave household',
+    title: 'Leave this household?',
+    message: 'The shared pets and their records stay with the household and are removed from your phone.',
+    creatorMessage:
+      'The shared pets and their records stay with the household and are removed from your phone. {{name}} takes over, and needs Pro to invite people or edit more than two pets.',
+    confirm: 'Leave',
+    unsyncedTitle: 'Not everything is backed up',
+    unsyncedMessage_one: '{{count}} change is only on this phone. If it’s about a shared pet, leaving deletes it.',
+    unsyncedMessage_other: '{{count}} changes are only on this phone. Leaving deletes those about shared pets.',
+    unsyncedConfirm: 'Leave anyway',
+    done: 'You’ve left the household',
+  },
+  dissolve: {
+    action: 'Dissolve household',
+    title: 'Dissolve this household?',
+    message: 'Its pets become yours alone, with all their records. The invite code stops working.',
+    confirm: 'Dissolve',
+    done: 'The household is dissolved',
+  },
+  errors: {
+    already_in_household: 'You’re already in a household.',
+    creator_pro_required: 'This household’s creator needs Pro before anyone can join.',
+    creator_required: 'Only the household’s creator can do that.',
+    household_full: 'This household already has four people.',
+    household_not_empty: 'Someone has just joined, so the household can’t be dissolved.',
+    household_not_found: 'You’re no longer in this household.',
+    invite_expired: 'That code has expired. Ask for a new one.',
+    invite_not_found: 'No household has that code. Check it and try again.',
+    member_not_found: 'That person has already left.',
+    pet_not_found: 'This pet isn’t backed up yet. Check Backup and sync in Profile.',
+    pro_required: 'You need Pro for that.',
+    sole_member: 'You’re the only member now. Dissolve the household instead.',
+  },
+};

@@ -1,0 +1,66 @@
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, ListRow, RowGroup, Section, useConfirm } from '@/components';
+import { formatLocalDate } from '@/domain/dates';
+import { formatDisplayDate } from '@/i18n/format';
+import { useAccount } from '@/store/hooks';
+import { type HouseholdMember, useRemoveMemberMutation } from '@/store/householdApi';
+
+import type { HouseholdSectionProps } from './HouseholdSectionProps';
+import { UserAvatar } from './UserAvatar';
+import { useHouseholdFeedback } from '../hooks/useHouseholdFeedback';
+import { MAX_MEMBER_COUNT } from '../utils/invites';
+
+export function MemberSection({ household, isCreator, isOffline }: HouseholdSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const reportChange = useHouseholdFeedback();
+  const { id: userId } = useAccount();
+  const [removeMember] = useRemoveMemberMutation();
+
+  function formatRole({ id, joinedAt }: HouseholdMember): string {
+    if (id === household.creatorId) return t('household.members.creator');
+    return t('household.members.joined', { date: formatDisplayDate(formatLocalDate(new Date(joinedAt))) });
+  }
+
+  async function confirmRemoval({ id: memberId, displayName: name }: HouseholdMember): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('household.remove.title', { name }),
+      message: t('household.remove.message', { name }),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await reportChange(removeMember({ householdId: household.id, memberId }), t('household.remove.done', { name }));
+  }
+
+  return (
+    <Section title={t('household.members.title', { memberCount: household.members.length, max: MAX_MEMBER_COUNT })}>
+      <RowGroup>
+        {household.members.map((member) => (
+          <ListRow
+            key={member.id}
+            leading={<UserAvatar name={member.displayName} />}
+            title={
+              member.id === userId ? t('household.members.self', { name: member.displayName }) : member.displayName
+            }
+            subtitle={formatRole(member)}
+            action={
+              isCreator &&
+              member.id !== userId && (
+                <IconButton
+                  icon={UserRoundMinus}
+                  label={t('household.remove.action', { name: member.displayName })}
+                  isDisabled={isOffline}
+                  onPress={() => confirmRemoval(member)}
+                />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

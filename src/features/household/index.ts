@@ -1,0 +1,2 @@
+export { UserAvatar } from './components/UserAvatar';
+export { groupPetsByScope } from './utils/groupPetsByScope';
