@@ -1,3 +1,47 @@
-export function PaywallScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Screen } from '@/components';
+import { useAccount } from '@/store/hooks';
+import { AppThemeProvider } from '@/theme';
+import type { ScreenProps } from '@/types/navigation';
+
+import { HouseholdPlanBanner } from '../components/HouseholdPlanBanner';
+import { OfferList } from '../components/OfferList';
+import { PaywallBackground } from '../components/PaywallBackground';
+import { PaywallHeader } from '../components/PaywallHeader';
+import { ProFeatureList } from '../components/ProFeatureList';
+import { PurchaseFooter } from '../components/PurchaseFooter';
+import { useManageSubscription } from '../hooks/useManageSubscription';
+import { usePaywall } from '../hooks/usePaywall';
+
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation();
+  const { isPro } = useAccount();
+  const paywall = usePaywall();
+  const manageSubscription = useManageSubscription();
+  const reason = route.params?.reason;
+  const reasonMessages = reason ? [t(`subscription.reasons.${reason}`)] : [];
+
+  const proFooter = (
+    <>
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+      <Button variant="text" size="compact" label={t('subscription.manage')} onPress={manageSubscription} />
+    </>
+  );
+
+  return (
+    <AppThemeProvider appearance="dark">
+      <Screen background={<PaywallBackground />} footer={isPro ? proFooter : <PurchaseFooter paywall={paywall} />}>
+        {isPro ? (
+          <PaywallHeader title={t('subscription.proTitle')} messages={[t('subscription.proMessage')]} />
+        ) : (
+          <PaywallHeader title={t('subscription.title')} messages={[...reasonMessages, t('subscription.tagline')]} />
+        )}
+        <HouseholdPlanBanner />
+        <ProFeatureList />
+        {!isPro && <OfferList paywall={paywall} />}
+      </Screen>
+    </AppThemeProvider>
+  );
 }

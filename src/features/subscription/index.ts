@@ -1,0 +1,2 @@
+export { SubscriptionSection } from './components/SubscriptionSection';
+export { useManageSubscription } from './hooks/useManageSubscription';
