@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { SAMPLE_PRODUCTS } from '@dev/fakeServer/sampleProducts';
 import { buildAllergy, buildPet, buildProduct } from '@dev/testing/builders';
+import { buildPlan } from '@dev/testing/dietBuilders';
 import { buildAllergicPets, buildPersonalFood } from '@dev/testing/scanBuilders';
 
 import type { AppDriver } from '../support/AppDriver';
@@ -163,4 +164,28 @@ test('long name, many allergies and no allergies', async ({ app, t }) => {
   await app.page.getByRole('radio', { name: 'Luna' }).click();
   await app.getByText(t('products.verdict.noAllergies.label')).last().scrollIntoViewIfNeeded();
   await app.captureScreenshot('result-no-allergies');
+});
+
+test('food outside a diet trial', async ({ app, t }) => {
+  const records = buildAllergicPets();
+  await app.signInAsNewUser({ records: { ...records, eliminationPlan: [buildPlan({ petId: records.pet[0].id })] } });
+  await scanTypedBarcode(app, t, SAMPLE_PRODUCTS.salmon.barcode);
+  await app.captureScreenshot('result-outside-diet');
+});
+
+test('saved foods', async ({ app, t }) => {
+  const personalFood = [
+    buildPersonalFood(),
+    buildPersonalFood({ name: 'Highland Lamb', barcode: UNKNOWN_BARCODE, ingredientsText: LABEL_LINES.join(' ') }),
+  ];
+  await app.signInAsNewUser({ records: { ...buildAllergicPets(), personalFood } });
+  await app.pressTab('Account');
+  await app.pressRow(t('products.savedFoods.title'));
+  await app.captureScreenshot('saved-foods');
+  for (const { name } of personalFood) {
+    await app.pressButton(t('products.savedFoods.editNamed', { name }));
+    await app.captureScreenshot('saved-foods-editor');
+    await app.pressButton(t('products.savedFoods.delete'));
+  }
+  await app.captureScreenshot('saved-foods-empty');
 });

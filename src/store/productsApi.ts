@@ -15,33 +15,29 @@ async function fetchProduct(http: AxiosInstance, barcode: string): Promise<Produ
   }
 }
 
-interface RefreshResult {
-  isFound: boolean;
-  hasChanged: boolean;
-}
-
-async function refreshProduct(barcode: string, { database, http }: EndpointContext): Promise<RefreshResult> {
+async function refreshProduct(
+  barcode: string,
+  { database, http, dispatch }: EndpointContext,
+): Promise<{ isFound: boolean }> {
   const product = await fetchProduct(http, barcode);
-  return database.runTransaction(async (transaction) => {
+  const hasChanged = await database.runTransaction(async (transaction) => {
     const previousProduct = await findProduct(transaction, barcode);
     await storeLookupResult(transaction, barcode, product);
-    const storedProduct = await findProduct(transaction, barcode);
-    return {
-      isFound: storedProduct !== null,
-      hasChanged: JSON.stringify(storedProduct) !== JSON.stringify(previousProduct),
-    };
+    return JSON.stringify(await findProduct(transaction, barcode)) !== JSON.stringify(previousProduct);
   });
+  if (hasChanged) dispatch(baseApi.util.invalidateTags(['product']));
+  return { isFound: product !== null };
 }
 
-export const { useGetFoodSourcesQuery, useRefreshProductMutation } = baseApi.injectEndpoints({
+export const { useGetFoodSourcesQuery, useRefreshProductQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getFoodSources: build.query({
-      queryFn: createQueryFn((reference: FoodReference, { database }) => findFoodSources(database, reference)),
+      // A running query ignores invalidations, so the transaction keeps writes from committing between its reads.
+      queryFn: createQueryFn((reference: FoodReference, { database }) =>
+        database.runTransaction((transaction) => findFoodSources(transaction, reference)),
+      ),
       providesTags: ['product', 'personalFood'],
     }),
-    refreshProduct: build.mutation<RefreshResult, string>({
-      queryFn: createQueryFn(refreshProduct),
-      invalidatesTags: (result) => (result?.hasChanged ? ['product'] : []),
-    }),
+    refreshProduct: build.query({ queryFn: createQueryFn(refreshProduct), keepUnusedDataFor: 0 }),
   }),
 });

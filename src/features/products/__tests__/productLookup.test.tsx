@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import type { SqlDriver } from '@/services/database/Database';
 import { upsertProducts } from '@/services/database/products';
 import { selectRecords } from '@/services/database/records';
 import type { UserSession } from '@/services/UserSession';
@@ -31,6 +32,26 @@ function cacheRabbitProduct({ database }: UserSession) {
   return database.runTransaction((transaction) => upsertProducts(transaction, [rabbitProduct]));
 }
 
+function delayBarcodeQueries(sqlDriver: SqlDriver) {
+  const { openDatabaseAsync } = sqlDriver;
+  sqlDriver.openDatabaseAsync = async (fileName) => {
+    const connection = await openDatabaseAsync(fileName);
+    const delayLookup = (sql: string) =>
+      sql.includes('barcode = ?') && new Promise((resolve) => setTimeout(resolve, 20));
+    return {
+      ...connection,
+      async getFirstAsync(sql, parameters) {
+        await delayLookup(sql);
+        return connection.getFirstAsync(sql, parameters);
+      },
+      async getAllAsync(sql, parameters) {
+        await delayLookup(sql);
+        return connection.getAllAsync(sql, parameters);
+      },
+    };
+  };
+}
+
 describe('the product lookup', () => {
   it('shows a cached product at once, and the server’s newer list when it arrives', async () => {
     let respond = () => {};
@@ -41,6 +62,16 @@ describe('the product lookup', () => {
     await screen.findByText(GREEN_TITLE);
 
     respond();
+
+    expect(await screen.findByText('Contains chicken')).toBeOnTheScreen();
+  });
+
+  it('shows the server’s newer list when it arrives during the local read', async () => {
+    const services = createServicesWithLookup(() => chickenProduct);
+    services.server.overrideRoute({ method: 'get', path: '/catalogue', handle: () => new Promise(() => {}) });
+    delayBarcodeQueries(services.sqlDriver);
+
+    await renderResult(null, { services, prepareSession: cacheRabbitProduct });
 
     expect(await screen.findByText('Contains chicken')).toBeOnTheScreen();
   });

@@ -65,6 +65,7 @@ describe('the verdict on the result', () => {
     ['a flavouring', { ingredientsText: 'Lamb, rice, natural flavour' }, /Ask the maker/],
     ['a hydrolysed protein', { ingredientsText: 'Rice, hydrolysed chicken protein' }, /Vets prescribe/],
     ['a toxic ingredient', { ingredientsText: 'Lamb, rice, garlic, onion' }, 'Caution: garlic and onion'],
+    ['a caution in a green header', { ingredientsText: 'Lamb, garlic' }, 'No match, but take care'],
     ['a food for the other species', { species: 'dog' as const }, 'Made for dogs'],
     ['an allergen in the name', { name: 'Chicken Dinner' }, /in the name$/],
     ['an allergen in a translation', { otherIngredientsTexts: ['Kaninchen, Huhn'] }, /in another list for this food$/],

@@ -71,8 +71,8 @@ export function FoodResult({ food, checkedList }: FoodResultProps): ReactElement
       petSwitcher={pet && <PetVerdictSwitcher analysis={analysis} foreground={palette.foreground} />}
       secondaryAction={pet && !pet.isReadOnly ? { label: t('products.addToDiary'), onPress: addToDiary } : undefined}
     >
-      <FoodTitle food={food} />
       <CautionList cautions={cautions} />
+      <FoodTitle food={food} />
       {pet && <TrialFoodNotice pet={pet} food={{ ...food.reference, name: food.name }} />}
       <ProfilePrompt pet={pet} />
       {pet && flaggedIngredients.length > 0 && (

@@ -23,10 +23,12 @@ export function IngredientsCard({ analysis, ingredients, onExplain }: Ingredient
   const { colors } = useAppTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const paragraphs = splitLabelText(analysis, ingredients);
-  const unrecognizedCount = paragraphs.flat().filter((span) => span.kind === 'unrecognized').length;
+  const getSpanText = ({ start, end }: LabelSpan): string => analysis.displayText.slice(start, end);
+  const unrecognizedSpans = paragraphs.flat().filter((span) => span.kind === 'unrecognized');
+  const unrecognizedNote = t('products.ingredients.unrecognized', { count: unrecognizedSpans.length });
 
   function renderSpan(span: LabelSpan): ReactNode {
-    const text = analysis.displayText.slice(span.start, span.end);
+    const text = getSpanText(span);
     if (span.kind === 'plain') return text;
     if (span.kind === 'unrecognized') {
       return (
@@ -66,11 +68,15 @@ export function IngredientsCard({ analysis, ingredients, onExplain }: Ingredient
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {unrecognizedCount > 0 && (
+      {unrecognizedSpans.length > 0 && (
         <>
           <Divider />
-          <AppText variant="caption" tone="muted">
-            {t('products.ingredients.unrecognized', { count: unrecognizedCount })}
+          <AppText
+            variant="caption"
+            tone="muted"
+            aria-label={`${unrecognizedNote} ${unrecognizedSpans.map(getSpanText).join(', ')}`}
+          >
+            {unrecognizedNote}
           </AppText>
         </>
       )}

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     borderRadius: radii.pill,
   },
-  name: { maxWidth: 130 },
+  name: { maxWidth: 96 },
 });

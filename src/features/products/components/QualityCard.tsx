@@ -27,11 +27,13 @@ export function QualityCard({ quality: { score, label, terms, facts } }: { quali
   }
 
   function formatSummary(): string {
-    const [firstTerm, ...otherTerms] = adjustments;
-    if (!firstTerm) return t('products.quality.noAdjustments');
+    const [firstText, ...otherTexts] = adjustments.map(
+      ({ id, points }) => `${formatTerm(id)}\u00A0${formatPoints(points)}`,
+    );
+    if (!firstText) return t('products.quality.noAdjustments');
     return joinDetails([
-      `${formatTerm(firstTerm.id)} ${formatPoints(firstTerm.points)}`,
-      otherTerms.length > 0 && t('products.more', { count: otherTerms.length }),
+      firstText,
+      otherTexts.length > 1 ? t('products.more', { count: otherTexts.length }) : otherTexts[0],
     ]);
   }
 

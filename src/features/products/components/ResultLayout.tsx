@@ -66,11 +66,12 @@ export function ResultLayout({
       footer={
         <>
           <ButtonRow>
-            {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+            {secondaryAction && <Button {...secondaryAction} variant="secondary" style={styles.button} />}
             <Button
               label={t('products.scanNext')}
               icon={ScanBarcode}
               onPress={() => openScanner({ mode: 'barcode' })}
+              style={styles.button}
             />
           </ButtonRow>
           <AppText variant="footnote" tone="muted" align="center" maxFontSizeMultiplier={1.3}>
@@ -90,6 +91,8 @@ const styles = StyleSheet.create({
   gradient: { height: '65%' },
   topBar: { flexDirection: 'row', gap: spacing.md, paddingLeft: spacing.gutter, paddingBottom: spacing.md },
   content: { paddingBottom: 0 },
+  // Both buttons fit in one row at a width of 320 px.
+  button: { paddingHorizontal: spacing.md },
   page: {
     flexGrow: 1,
     gap: spacing.md,

@@ -1,14 +1,15 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
 
 import { normalizeBarcode } from '@/domain/barcodes';
 import { getErrorCode } from '@/services/api/AppError';
 import { useIsOnline } from '@/services/appLifecycle';
-import { useGetFoodSourcesQuery, useRefreshProductMutation } from '@/store/productsApi';
+import { useGetFoodSourcesQuery, useRefreshProductQuery } from '@/store/productsApi';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { type ResolvedFood, resolveFood } from '../utils/resolveFood';
 
-const NETWORK_RETRY_DELAY_MS = 5000;
+const NETWORK_RETRY_INTERVAL_MS = 5000;
 
 /** `missing`: the saved food was deleted, or a link holds no valid barcode. */
 export type UnresolvedStatus =
@@ -25,8 +26,6 @@ export type FoodLookup = { status: 'reading' } | { status: 'found'; food: Resolv
 
 function getFailureStatus(error: unknown): UnresolvedStatus {
   switch (getErrorCode(error)) {
-    case 'network_error':
-      return 'offline';
     case 'provider_unavailable':
       return 'providerUnavailable';
     case 'device_error':
@@ -39,27 +38,30 @@ function getFailureStatus(error: unknown): UnresolvedStatus {
 /** Updates the stored product from the server, on mount and whenever the phone reconnects. */
 function useProductRefresh(barcode: string | null): Pick<UnresolvedLookup, 'status' | 'retry'> {
   const isOnline = useIsOnline();
-  const [refreshProduct, { data, error, isSuccess }] = useRefreshProductMutation();
-
-  useEffect(() => {
-    if (barcode && isOnline) void refreshProduct(barcode);
-  }, [barcode, isOnline, refreshProduct]);
+  const { currentData, error, isFetching, refetch } = useRefreshProductQuery(
+    barcode && isOnline ? barcode : skipToken,
+    {
+      refetchOnMountOrArgChange: true,
+    },
+  );
+  const hasNetworkError = getErrorCode(error) === 'network_error';
 
   // With poor reception a request fails while the phone reports a connection, so no reconnect event follows.
   useEffect(() => {
-    if (!barcode || !isOnline || getErrorCode(error) !== 'network_error') return;
-    const timeout = setTimeout(() => void refreshProduct(barcode), NETWORK_RETRY_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [barcode, error, isOnline, refreshProduct]);
+    if (!hasNetworkError) return;
+    const interval = setInterval(refetch, NETWORK_RETRY_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [hasNetworkError, refetch]);
 
   function getStatus(): UnresolvedStatus {
     if (!barcode) return 'missing';
-    if (isSuccess && !data.isFound) return 'notFound';
-    if (!isOnline) return 'offline';
-    return error ? getFailureStatus(error) : 'loading';
+    if (!isOnline || hasNetworkError) return 'offline';
+    if (isFetching) return 'loading';
+    if (error) return getFailureStatus(error);
+    return currentData?.isFound === false ? 'notFound' : 'loading';
   }
 
-  return { status: getStatus(), retry: () => barcode && refreshProduct(barcode) };
+  return { status: getStatus(), retry: refetch };
 }
 
 /** Returns the stored food at once, and revalidates its product in the background. */

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { MascotMood } from '@/components';
 import { type Caution, computeVerdict, listCautions, type Verdict } from '@/domain/verdict';
@@ -24,12 +26,14 @@ interface FoodVerdict {
 
 /** Computes the verdict for the selected pet's current allergies, and plays its haptic. */
 export function useFoodVerdict({ analysis, reference }: ResolvedFood): FoodVerdict {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { selectedPet: pet } = usePetSelection();
   const isOutsideDiet = getTrialFoodStatus(useRunningDiet(pet?.id), reference) === 'outsideDiet';
   const verdict = useMemo(() => computeVerdict(analysis, pet?.allergies ?? []), [analysis, pet]);
   const description = describeVerdict(verdict, pet);
   const cautions = listCautions(analysis, pet?.species);
+  const isGreenWithCaution = description.level === 'green' && (cautions.length > 0 || isOutsideDiet);
 
   useEffect(() => {
     if (navigation.isFocused()) playVerdictHaptic(description.level);
@@ -38,7 +42,9 @@ export function useFoodVerdict({ analysis, reference }: ResolvedFood): FoodVerdi
   return {
     pet,
     verdict,
-    description,
+    description: isGreenWithCaution
+      ? { ...description, icon: TriangleAlert, label: t('products.cautions.label') }
+      : description,
     flaggedIngredients: listFlaggedIngredients(verdict.hits),
     cautions,
     mood: selectMascotMood(description.level, cautions, isOutsideDiet),

@@ -19,7 +19,7 @@ export const products: typeof englishProducts = {
     noAllergies: { label: 'Nichts zu vergleichen', title: 'Keine Allergien für {{name}} erfasst' },
     noPet: { label: 'Nichts zu vergleichen', title: 'Leg zuerst dein Tier an' },
   },
-  addToDiary: 'Eintragen',
+  addToDiary: 'Ins Tagebuch',
   findFood: 'Futter für {{name}} finden',
   addAllergy: 'Allergie hinzufügen',
   addAllergyMessage: 'Sag Plum, worauf {{name}} reagiert, dann steht hier das Ergebnis.',
@@ -57,6 +57,7 @@ export const products: typeof englishProducts = {
       'Hydrolysiertes Futter wird bei Allergien verordnet. Frag in deiner Tierarztpraxis, bevor du es absetzt.',
   },
   cautions: {
+    label: 'Kein Treffer, aber Vorsicht',
     toxinTitle: 'Achtung: {{toxins}}',
     toxinMessage_one:
       'Eine Zutat dieses Futters kann für Hunde und Katzen giftig sein. Hol dir erst tierärztlichen Rat.',

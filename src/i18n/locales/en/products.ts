@@ -53,6 +53,7 @@ export const products = {
     hydrolyzed: 'Vets prescribe hydrolysed foods for allergies. Ask your vet before you stop feeding one.',
   },
   cautions: {
+    label: 'No match, but take care',
     toxinTitle: 'Caution: {{toxins}}',
     toxinMessage_one: 'This food lists an ingredient that can be poisonous to dogs and cats. Ask your vet first.',
     toxinMessage_other: 'This food lists ingredients that can be poisonous to dogs and cats. Ask your vet first.',
