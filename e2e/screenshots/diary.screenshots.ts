@@ -41,6 +41,7 @@ test('diaries with history', async ({ app, t }) => {
   await app.signInAsNewUser({
     records: {
       pet: [cat, dog, readOnlyPet],
+      allergy: [buildAllergy({ petId: dog.id, allergenId: 'pork' })],
       eliminationPlan: [buildPlan({ petId: dog.id })],
       diaryEntry: [
         ...buildDiaryWithTrigger(cat.id, 'Chicken and cheese bites'),

@@ -14,7 +14,7 @@ const MIN_EVIDENCE = 4.25;
 /** The bonus of the species' commonest allergen. It decides between ingredients that are always eaten together. */
 const MAX_PREVALENCE_BONUS = 2;
 const MAX_FLARE_DAY_COUNT = 2;
-const MAX_TRIGGER_COUNT = 3;
+const MAX_TRIGGER_COUNT = 5;
 
 export interface Meal extends Pick<DiaryEntry, 'tolerance'> {
   /** The number of calendar days since any fixed date. */

@@ -4,7 +4,6 @@ import {
   DIARY_PAGE_SIZE,
   type DiaryCursor,
   type DiaryRange,
-  listBadDiaryEntries,
   listDiaryEntries,
   listDiaryPage,
   listRecentFoods,
@@ -19,7 +18,6 @@ export const {
   useDeleteDiaryEntryMutation,
   useGetDiaryEntrySnapshotQuery,
   useGetTriggerReportQuery,
-  useListBadDiaryEntriesQuery,
   useListDiaryAllergenIdsQuery,
   useListDiaryEntriesQuery,
   useListDiaryPagesInfiniteQuery,
@@ -34,12 +32,6 @@ export const {
     }),
     listDiaryEntries: build.query({
       queryFn: createQueryFn((range: DiaryRange, { database }) => listDiaryEntries(database, range)),
-      providesTags: ['diaryEntry'],
-    }),
-    listBadDiaryEntries: build.query({
-      queryFn: createQueryFn((range: Omit<DiaryRange, 'endDate'>, { database }) =>
-        listBadDiaryEntries(database, range),
-      ),
       providesTags: ['diaryEntry'],
     }),
     listRecentFoods: build.query({

@@ -1,1 +1,2 @@
 export { RecentScans } from './components/RecentScans';
+export { describeFoodRow } from './utils/describeFoodRow';

@@ -33,17 +33,6 @@ export function listDiaryEntries(reader: SqlReader, { petId, startDate, endDate 
   ]);
 }
 
-/** Returns the newest entry first. */
-export function listBadDiaryEntries(
-  reader: SqlReader,
-  { petId, startDate }: Omit<DiaryRange, 'endDate'>,
-): Promise<DiaryEntry[]> {
-  return selectRecords(reader, 'diaryEntry', "petId = ? AND date >= ? AND tolerance = 'bad' ORDER BY date DESC", [
-    petId,
-    getStartOfDay(startDate),
-  ]);
-}
-
 /** Returns each food of the pet's whole diary once. */
 export function listDiaryFoods(reader: SqlReader, petId: string): Promise<DiaryFood[]> {
   return reader.getAllAsync<DiaryFood>(

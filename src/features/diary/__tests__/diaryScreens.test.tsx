@@ -72,6 +72,14 @@ describe('diary', () => {
     expect(await saveEntry(app)).toMatchObject([{ personalFoodId: food.id, foodText: 'Market jerky' }]);
   });
 
+  it('warns when free text names an allergen of the pet', async () => {
+    const { user } = await renderDiary({ allergy: [buildAllergy({ petId, allergenId: 'dairy' })] });
+
+    await startEntry(user, 'A bit of cheese');
+
+    expect(await screen.findByText('Contains dairy')).toBeOnTheScreen();
+  });
+
   it('requires a food', async () => {
     const { user } = await renderDiary();
 

@@ -24,7 +24,7 @@ import { spacing } from '@/theme';
 import { FoodField } from './FoodField';
 import { SymptomsField } from './SymptomsField';
 import { useEntryEditor } from '../hooks/useEntryEditor';
-import { getDietOnDate, isEliminationDate } from '../utils/dietWarnings';
+import { hasCurrentDietStatus, isEliminationDate } from '../utils/dietWarnings';
 import type { EntryDraft } from '../utils/entryForm';
 import { TOLERANCE_STYLES, TOLERANCES } from '../utils/tolerances';
 
@@ -42,7 +42,7 @@ export function EntryForm({ pet, entry, isNew }: EntryFormProps): ReactElement {
   const today = useToday();
   const diet = useRunningDiet(pet.id);
   const { formik, removeEntry } = useEntryEditor(entry, pet.name);
-  const { date, time, tolerance, foodText, productBarcode, personalFoodId } = formik.values;
+  const { date, time, tolerance, symptoms, foodText, productBarcode, personalFoodId } = formik.values;
   const food = { name: foodText.trim(), productBarcode, personalFoodId };
   const canDelete = !isNew && !pet.isReadOnly;
 
@@ -59,7 +59,7 @@ export function EntryForm({ pet, entry, isNew }: EntryFormProps): ReactElement {
       >
         <ReadOnlyBanner pet={pet} />
         <FoodField pet={pet} />
-        {food.name !== '' && getDietOnDate(diet, date) && <TrialFoodNotice pet={pet} food={food} />}
+        {food.name !== '' && hasCurrentDietStatus(diet, food, date) && <TrialFoodNotice pet={pet} food={food} />}
         <FormSegmentedControl
           name="tolerance"
           label={t('diary.editor.tolerance', { name: pet.name })}
@@ -73,6 +73,7 @@ export function EntryForm({ pet, entry, isNew }: EntryFormProps): ReactElement {
         {tolerance === 'bad' && isEliminationDate(diet, date) && (
           <Banner tone="warning" title={t('diary.diet.reactionTitle')} message={t('diary.diet.reactionAdvice')} />
         )}
+        {(tolerance !== 'good' || symptoms !== '') && <SymptomsField />}
         <FormTextField name="amount" label={t('diary.editor.amount')} suffix="g" inputMode="numeric" isOptional />
         <View style={styles.row}>
           <View style={styles.column}>
@@ -86,7 +87,6 @@ export function EntryForm({ pet, entry, isNew }: EntryFormProps): ReactElement {
             />
           </View>
         </View>
-        <SymptomsField hasReaction={tolerance !== 'good'} />
       </Screen>
     </FormikProvider>
   );

@@ -7,9 +7,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { FormTextField, ListRow, RowGroup } from '@/components';
+import { FormTextField, ListRow, Pill, RowGroup, WrapRow } from '@/components';
 import { getFoodKey } from '@/domain/foodKey';
+import { analyzeFood, computeVerdict } from '@/domain/verdict';
 import { OpenDataCredit } from '@/features/foodSearch';
+import { describeVerdict } from '@/features/products';
 import type { PetProfile } from '@/services/database/pets';
 
 import { SelectedFood } from './SelectedFood';
@@ -17,6 +19,19 @@ import { type FoodSuggestion, useFoodSuggestions } from '../hooks/useFoodSuggest
 import type { EntryFormValues } from '../utils/entryForm';
 
 const SOURCE_ICONS = { recent: RotateCcw, saved: Bookmark, openData: Barcode, community: Barcode };
+
+/** Free text is no full ingredient list, so it can warn but never be green. */
+function AllergenWarning({ pet, foodText }: { pet: PetProfile; foodText: string }): ReactElement | null {
+  const verdict = computeVerdict(analyzeFood({ ingredientsText: foodText }), pet.allergies);
+  if (verdict.hits.length === 0) return null;
+
+  const { icon, tone, title } = describeVerdict(verdict, pet);
+  return (
+    <WrapRow>
+      <Pill icon={icon} tone={tone} label={title} />
+    </WrapRow>
+  );
+}
 
 /** Takes free text, or a recent food, saved food or catalogue product from its suggestions. */
 export function FoodField({ pet }: { pet: PetProfile }): ReactElement {
@@ -57,6 +72,7 @@ export function FoodField({ pet }: { pet: PetProfile }): ReactElement {
         hint={t('diary.editor.foodHint')}
         returnKeyType="done"
       />
+      <AllergenWarning pet={pet} foodText={values.foodText} />
       {areSuggestionsVisible && (
         <>
           <RowGroup>

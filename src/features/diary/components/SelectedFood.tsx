@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, IconButton, ListRow, RowGroup } from '@/components';
-import { analyzeFood, computeVerdict } from '@/domain/verdict';
-import { describeVerdict } from '@/features/products';
+import { analyzeFood } from '@/domain/verdict';
+import { describeFoodRow } from '@/features/scanHistory';
 import type { DiaryFood } from '@/services/database/diaryEntries';
 import type { PetProfile } from '@/services/database/pets';
 import { buildFoodInput } from '@/services/database/products';
@@ -22,7 +22,7 @@ export function SelectedFood({ pet, food, onClear }: SelectedFoodProps): ReactEl
   const { t } = useTranslation();
   const { productBarcode, personalFoodId } = food;
   const { currentData: sources } = useGetFoodSourcesQuery({ productBarcode, personalFoodId });
-  const verdict = sources && describeVerdict(computeVerdict(analyzeFood(buildFoodInput(sources)), pet.allergies), pet);
+  const verdict = sources && describeFoodRow(analyzeFood(buildFoodInput(sources)), pet);
 
   return (
     <Field label={t('diary.editor.food')}>

@@ -1,12 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, FormTextField, useFormField, WrapRow } from '@/components';
 
 const COMMON_SYMPTOMS = ['itching', 'vomiting', 'softStool', 'diarrhoea', 'redEars', 'pawLicking'] as const;
 
-export function SymptomsField({ hasReaction }: { hasReaction: boolean }): ReactElement {
+export function SymptomsField(): ReactElement {
   const { t } = useTranslation();
   const { value, setValue } = useFormField<string>('symptoms');
   const unusedLabels = COMMON_SYMPTOMS.map((symptom) => t(`diary.symptoms.${symptom}`)).filter(
@@ -20,20 +21,23 @@ export function SymptomsField({ hasReaction }: { hasReaction: boolean }): ReactE
         label={t('diary.editor.symptoms')}
         placeholder={t('diary.editor.symptomsPlaceholder')}
         multiline
+        style={styles.input}
         isOptional
       />
-      {hasReaction && (
-        <WrapRow>
-          {unusedLabels.map((label) => (
-            <Chip
-              key={label}
-              icon={Plus}
-              label={label}
-              onPress={() => setValue([value.trim(), label].filter(Boolean).join(', '))}
-            />
-          ))}
-        </WrapRow>
-      )}
+      <WrapRow>
+        {unusedLabels.map((label) => (
+          <Chip
+            key={label}
+            icon={Plus}
+            label={label}
+            onPress={() => setValue([value.trim(), label].filter(Boolean).join(', '))}
+          />
+        ))}
+      </WrapRow>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { minHeight: 72 },
+});

@@ -29,6 +29,7 @@ export function TriggerCard({ pet, trigger, ranking }: TriggerCardProps): ReactE
   const { allergenId, minDelayDays, maxDelayDays } = trigger;
   const allergen = formatAllergen(allergenId);
   const isFirst = trigger === ranking.triggers[0];
+  const isLikeliest = isFirst && trigger.evidence > (ranking.triggers[1]?.evidence ?? Infinity);
   const isAdded = pet.allergies.some((allergy) => allergy.allergenId && coversAllergen(allergy.allergenId, allergenId));
 
   function addSuspectedAllergy(): Promise<boolean> {
@@ -51,7 +52,7 @@ export function TriggerCard({ pet, trigger, ranking }: TriggerCardProps): ReactE
           <AppText role="heading" variant={isFirst ? 'heading' : 'section'}>
             {allergen}
           </AppText>
-          {isFirst && ranking.triggers.length > 1 && <Pill tone="warning" label={t('diary.triggers.likeliest')} />}
+          {isLikeliest && <Pill tone="warning" label={t('diary.triggers.likeliest')} />}
         </View>
         <AppText variant="caption" tone="muted">
           {minDelayDays === 0

@@ -19,7 +19,11 @@ export interface FoodSuggestion extends RecentFood {
 export function useFoodSuggestions({ id: petId, species }: Pet, typedText: string): FoodSuggestion[] {
   const { currentData: recentFoods = [] } = useListRecentFoodsQuery(petId);
   const { data: savedFoods = [] } = useListPersonalFoodsQuery();
-  const { data: products = [] } = useSearchProductsQuery({ typedText, species, limit: MAX_SUGGESTION_COUNT });
+  const { data: products = [] } = useSearchProductsQuery({
+    typedText: typedText.slice(0, MAX_LINE_LENGTH),
+    species,
+    limit: MAX_SUGGESTION_COUNT,
+  });
   const words = listSearchWords(typedText);
   const isMatch = (name: string): boolean => words.every((word) => foldSearchText(name).includes(word));
 

@@ -1,10 +1,10 @@
 import { formatLocalDate } from '@/domain/dates';
-import type { DiaryEntry, LocalDate } from '@/domain/records';
+import type { DiaryEntry, FoodReference, LocalDate } from '@/domain/records';
 import { getTrialFoodStatus } from '@/features/eliminationDiet';
 import type { Diet } from '@/services/database/diets';
 
 /** Returns the diet with only the challenges that were running on `date`, or null if it had not started. */
-export function getDietOnDate(diet: Diet | null, date: LocalDate): Diet | null {
+function getDietOnDate(diet: Diet | null, date: LocalDate): Diet | null {
   if (!diet || date < diet.plan.startDate) return null;
   const challenges = diet.challenges
     .filter(({ startDate, endDate }) => startDate <= date && date <= (endDate ?? date))
@@ -28,4 +28,13 @@ export function isBadDuringElimination(diet: Diet | null, entry: DiaryEntry): bo
 export function isOutsideDiet(diet: Diet | null, entry: DiaryEntry): boolean {
   const food = { ...entry, name: entry.foodText };
   return getTrialFoodStatus(getDietOnDate(diet, getEntryDate(entry)), food) === 'outsideDiet';
+}
+
+/** Whether the diet's status for `food` today, which TrialFoodNotice shows, also held on `date`. */
+export function hasCurrentDietStatus(
+  diet: Diet | null,
+  food: FoodReference & { name: string },
+  date: LocalDate,
+): boolean {
+  return diet !== null && getTrialFoodStatus(getDietOnDate(diet, date), food) === getTrialFoodStatus(diet, food);
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components';
 import { joinDetails } from '@/domain/text';
-import { analyzeFood, computeVerdict, listCautions } from '@/domain/verdict';
-import { describeVerdict } from '@/features/products';
+import { analyzeFood } from '@/domain/verdict';
 import { buildFoodInput } from '@/services/database/products';
 import type { ScannedFood } from '@/services/database/scans';
 import { usePetSelection } from '@/store/petHooks';
+
+import { describeFoodRow } from '../utils/describeFoodRow';
 
 /** Shows the verdict for today's allergies of the pet that the food was scanned for, or else of the selected pet. */
 export function ScanRow({ scan, sources, action }: ScannedFood & { action?: ReactNode }): ReactElement {
@@ -18,14 +18,12 @@ export function ScanRow({ scan, sources, action }: ScannedFood & { action?: Reac
   const { pets, selectedPet, selectPet } = usePetSelection();
   const analysis = useMemo(() => analyzeFood(buildFoodInput(sources)), [sources]);
   const pet = pets.find(({ id }) => id === scan.scannedPetId) ?? selectedPet;
-  const { icon, tone, level, title } = describeVerdict(computeVerdict(analysis, pet?.allergies ?? []), pet);
-  const isGreenWithCaution = level === 'green' && listCautions(analysis, pet?.species).length > 0;
+  const { icon, tone, title } = describeFoodRow(analysis, pet);
   const name = sources.personalFoods[0]?.name || sources.product?.name || scan.name;
 
   function formatSubtitle(): string {
     if (!pet || pet.allergies.length === 0) return title;
-    if (level !== 'green') return joinDetails([title, pet.name]);
-    return joinDetails([t(isGreenWithCaution ? 'scanHistory.greenWithCaution' : 'scanHistory.green'), pet.name]);
+    return joinDetails([tone === 'success' ? t('scanHistory.green') : title, pet.name]);
   }
 
   function openResult(): void {
@@ -38,8 +36,8 @@ export function ScanRow({ scan, sources, action }: ScannedFood & { action?: Reac
 
   return (
     <ListRow
-      icon={isGreenWithCaution ? CircleAlert : icon}
-      tone={isGreenWithCaution ? 'warning' : tone}
+      icon={icon}
+      tone={tone}
       title={name === scan.productBarcode ? t('scanHistory.unnamed', { barcode: name }) : name}
       subtitle={formatSubtitle()}
       action={action}
