@@ -2,14 +2,12 @@ import { inferFoodSpecies, SPECIES_RULES_VERSION } from '@/domain/foodSpecies';
 import { analyzeFood, ENGINE_VERSION, summarizeFood } from '@/domain/verdict';
 
 import { foldSearchText } from './searchText';
-import type { Database, SqlReader, Transaction } from '../database/Database';
+import type { Database, SqlReader } from '../database/Database';
 import type { Product } from '../database/products';
 
 export const SUMMARY_VERSION = `${ENGINE_VERSION}/${SPECIES_RULES_VERSION}`;
 
-const MAX_BATCH_SIZE = 25;
-/** Half a frame at 60 Hz. A batch ends with the product that exceeds it. */
-const BATCH_DURATION_MS = 8;
+const MAX_BATCH_SIZE = 100;
 /** Unlike `version <> ?`, this uses the index. */
 const OUTDATED_CONDITION = `(version < '${SUMMARY_VERSION}' OR version > '${SUMMARY_VERSION}')`;
 
@@ -30,36 +28,38 @@ function createSummaryRow(row: ProductRow): Record<string, unknown> {
   };
 }
 
-/** Reads and writes in one transaction, so that a product cannot change in between. Returns the product count. */
-async function summarizeBatch(transaction: Transaction): Promise<number> {
-  const productRows = await transaction.getAllAsync<ProductRow>(
-    `SELECT * FROM products WHERE barcode IN (SELECT barcode FROM productSummaries WHERE ${OUTDATED_CONDITION} LIMIT ?)`,
-    [MAX_BATCH_SIZE],
+/**
+ * Reads one product at a time and outside a transaction, so that parsing holds up neither the JavaScript thread nor
+ * the database for long. The summary of a product that changes meanwhile is discarded.
+ */
+async function summarizeBatch(database: Database, batchSize: number): Promise<void> {
+  const outdatedRows = await database.getAllAsync<{ barcode: string; version: string }>(
+    `SELECT barcode, version FROM productSummaries WHERE ${OUTDATED_CONDITION} LIMIT ?`,
+    [batchSize],
   );
-  const deadline = performance.now() + BATCH_DURATION_MS;
-  const summaryRows = [];
-  for (const row of productRows) {
-    summaryRows.push(createSummaryRow(row));
-    if (performance.now() > deadline) break;
+  const summaryRows: Record<string, unknown>[] = [];
+  for (const { barcode, version } of outdatedRows) {
+    const productRow = await database.getFirstAsync<ProductRow>('SELECT * FROM products WHERE barcode = ?', [barcode]);
+    if (productRow) summaryRows.push({ ...createSummaryRow(productRow), previousVersion: version });
   }
-  await transaction.runAsync(
-    `REPLACE INTO productSummaries
-       (barcode, version, searchText, species, countries, allergenIds, isRecommendable, qualityScore)
-     SELECT value ->> 'barcode', ?, value ->> 'searchText', value ->> 'species', value ->> 'countries',
-       value ->> 'allergenIds', value ->> 'isRecommendable', value ->> 'qualityScore'
-     FROM json_each(?)`,
-    [SUMMARY_VERSION, JSON.stringify(summaryRows)],
+  await database.runTransaction((transaction) =>
+    transaction.runAsync(
+      `REPLACE INTO productSummaries
+         (barcode, version, searchText, species, countries, allergenIds, isRecommendable, qualityScore)
+       SELECT value ->> 'barcode', ?, value ->> 'searchText', value ->> 'species', value ->> 'countries',
+         value ->> 'allergenIds', value ->> 'isRecommendable', value ->> 'qualityScore'
+       FROM json_each(?)
+       WHERE value ->> 'previousVersion' = (SELECT version FROM productSummaries WHERE barcode = value ->> 'barcode')`,
+      [SUMMARY_VERSION, JSON.stringify(summaryRows)],
+    ),
   );
-  return summaryRows.length;
 }
 
-/** Recomputes outdated summaries in short transactions, until none is left or `limit` is reached. Returns their count. */
-export async function refreshSummaries(database: Database, limit = Infinity): Promise<number> {
-  let summaryCount = 0;
-  while (summaryCount < limit && (await hasOutdatedSummaries(database))) {
-    summaryCount += await database.runTransaction(summarizeBatch);
+/** Recomputes up to `limit` outdated summaries. */
+export async function refreshSummaries(database: Database, limit = Infinity): Promise<void> {
+  for (let offset = 0; offset < limit && (await hasOutdatedSummaries(database)); offset += MAX_BATCH_SIZE) {
+    await summarizeBatch(database, Math.min(MAX_BATCH_SIZE, limit - offset));
   }
-  return summaryCount;
 }
 
 export async function hasOutdatedSummaries(reader: SqlReader): Promise<boolean> {

@@ -110,7 +110,8 @@ describe('diary', () => {
   it('keeps the input when the entry is deleted elsewhere', async () => {
     const app = await renderDiary({ diaryEntry: [TUNA_ENTRY] });
     await pressButton(app.user, /40\sg/);
-    await app.user.paste(await screen.findByLabelText('Symptoms'), 'Red ears');
+    await app.user.press(await screen.findByRole('radio', { name: 'Mild' }));
+    await app.user.paste(screen.getByLabelText('Symptoms'), 'Red ears');
 
     await act(async () => {
       await app

@@ -20,8 +20,8 @@ export function NoFoods({ search, pet, hasSearchText, checkListAction }: NoFoods
   const navigation = useNavigation();
   const { catalogueState } = search;
   if (search.isError) return <ErrorState isCompact onRetry={search.refresh} />;
-  if (!search.foods) return <LoadingState />;
   if (catalogueState === 'preparing') return <LoadingState message={t('foodSearch.preparing')} />;
+  if (!search.foods) return <LoadingState />;
 
   if (catalogueState !== 'ready') {
     return (

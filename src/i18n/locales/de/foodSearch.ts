@@ -4,7 +4,7 @@ export const foodSearch: typeof englishFoodSearch = {
   title: 'Futter finden',
   search: 'Name oder Marke suchen',
   species: { dog: 'Hundefutter für {{name}}', cat: 'Katzenfutter für {{name}}' },
-  without: '{{allergen}} nicht gelistet',
+  without: 'Ohne {{allergen}}',
   sections: { region: 'In deinem Land erhältlich', other: 'Weiteres Futter', all: 'Beste Qualität zuerst' },
   score: 'Qualität: {{score}} von 100',
   credit: 'Produktdaten: Open Pet Food Facts (ODbL)',

@@ -115,6 +115,19 @@ describe('product summaries', () => {
     expect(await listBarcodes(database)).toEqual(['0']);
   });
 
+  it('follow a text that changes while its summary is being computed', async () => {
+    const database = await createCatalogue();
+    await storeLookup(database, { ingredientsText: CHICKEN_TEXT });
+    async function runAfterCorrection(operation) {
+      await storeLookup(database, { ingredientsText: 'Rabbit, minerals' });
+      return database.runTransaction(operation);
+    }
+
+    await refreshSummaries({ ...database, runTransaction: runAfterCorrection });
+
+    expect(await listBarcodes(database)).toEqual(['0']);
+  });
+
   it('stay valid when a lookup changes nothing', async () => {
     const database = await createCatalogue({});
 
