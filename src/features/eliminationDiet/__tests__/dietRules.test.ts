@@ -85,7 +85,7 @@ describe('diet days', () => {
     [23, 'middle', 'Day 23 of 56'],
     [49, 'late', 'Day 49 of 56'],
     [56, 'finalWeek', 'Day 56 of 56'],
-    [57, 'lengthOver', 'Day 57, 56 planned'],
+    [57, 'lengthOver', 'Day 57 of the diet'],
   ])('describes day %i', (dayNumber, expectedStage, expectedStatus) => {
     const diet = buildScoredDiet({ dayNumber });
 

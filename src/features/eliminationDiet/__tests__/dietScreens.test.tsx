@@ -104,6 +104,24 @@ describe('diary warnings', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  it('drops the warning once the food is marked as a trial food', async () => {
+    await renderDiet({ diaryEntry: [buildDiaryEntry({ petId, foodText: 'Sunday mix' })] });
+
+    await pressButton('It is a trial food');
+    await screen.findByText('Sunday mix');
+
+    expect(screen.queryByText('A food outside the diet')).toBeNull();
+  });
+
+  it('warns of another food during a challenge', async () => {
+    await renderDiet({
+      challenge: [buildChallenge(plan)],
+      diaryEntry: [buildDiaryEntry({ petId, foodText: 'Cheese' })],
+    });
+
+    expect(await screen.findByText('A food outside the diet')).toBeOnTheScreen();
+  });
+
   it('expects a reaction during a challenge', async () => {
     await renderDiet({ challenge: [buildChallenge(plan)], diaryEntry: [buildDiaryEntry({ petId, tolerance: 'bad' })] });
 

@@ -29,7 +29,7 @@ export function DailyCheckFields({ pet }: { pet: Pet }): ReactElement {
             key={name}
             name={name}
             label={t(`eliminationDiet.${name}.label`)}
-            hint={score === null ? undefined : formatScore(name, score, 'description')}
+            hint={score === null ? t(`eliminationDiet.${name}.hint`) : formatScore(name, score, 'description')}
             options={SCORES.map((value) => ({ value, label: formatScore(name, value, 'label') }))}
           />
         );

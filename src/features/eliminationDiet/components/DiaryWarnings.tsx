@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
 import { addLocalDays, formatLocalDate } from '@/domain/dates';
 import { formatDisplayDate } from '@/i18n/format';
-import type { Diet } from '@/services/database/diets';
 import { useToday } from '@/services/useToday';
 import { useListDiaryEntriesQuery } from '@/store/diaryApi';
 
-import { isChallengeDay } from '../utils/dietDays';
+import type { DietProps } from './DietProps';
+import { useTrialFoodActions } from '../hooks/useTrialFoodActions';
+import { getDietOnDate } from '../utils/dietDays';
 import { getTrialFoodStatus } from '../utils/trialFoods';
 
 /** A flare can follow a meal by this long. */
 const WARNING_DURATION_DAYS = 14;
 
-/** Warns of the latest bad entry and the latest food outside the plan. Days of a challenge do not count. */
-export function DiaryWarnings({ diet }: { diet: Diet }): ReactElement {
+/** Warns of the latest bad entry and the latest food outside the plan. A flare in a challenge is expected. */
+export function DiaryWarnings({ pet, diet }: DietProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const { markTrialFood } = useTrialFoodActions();
   const { currentData: entries = [] } = useListDiaryEntriesQuery({
     petId: diet.plan.petId,
     startDate: addLocalDays(today, -WARNING_DURATION_DAYS),
@@ -25,28 +27,36 @@ export function DiaryWarnings({ diet }: { diet: Diet }): ReactElement {
   });
   const meals = entries
     .map((entry) => ({ ...entry, name: entry.foodText, date: formatLocalDate(new Date(entry.date)) }))
-    .filter(({ date }) => date >= diet.plan.startDate && !isChallengeDay(diet, date))
+    .filter(({ date }) => date >= diet.plan.startDate)
     .reverse();
-  const warnings = [
-    { key: 'badEntry', meal: meals.find((meal) => meal.tolerance === 'bad') },
-    { key: 'outsideFood', meal: meals.find((meal) => getTrialFoodStatus(diet, meal) === 'outsideDiet') },
-  ] as const;
+  const badMeal = meals.find(
+    ({ tolerance, date }) => tolerance === 'bad' && getDietOnDate(diet, date).challenges.length === 0,
+  );
+  const outsideMeal = meals.find((meal) => getTrialFoodStatus(getDietOnDate(diet, meal.date), meal) === 'outsideDiet');
 
   return (
     <>
-      {warnings.map(
-        ({ key, meal }) =>
-          meal && (
-            <Banner
-              key={key}
-              tone="warning"
-              title={t(`eliminationDiet.${key}.title`)}
-              message={t(`eliminationDiet.${key}.message`, {
-                food: meal.name,
-                date: formatDisplayDate(meal.date, 'short'),
-              })}
-            />
-          ),
+      {badMeal && (
+        <Banner
+          tone="warning"
+          title={t('eliminationDiet.badEntry.title')}
+          message={t('eliminationDiet.badEntry.message', { food: badMeal.name, date: formatDisplayDate(badMeal.date) })}
+        />
+      )}
+      {outsideMeal && (
+        <Banner
+          tone="warning"
+          title={t('eliminationDiet.outsideFood.title')}
+          message={t('eliminationDiet.outsideFood.message', {
+            food: outsideMeal.name,
+            date: formatDisplayDate(outsideMeal.date),
+          })}
+          action={
+            pet.isReadOnly
+              ? undefined
+              : { label: t('eliminationDiet.outsideFood.mark'), onPress: () => markTrialFood(diet.plan, outsideMeal) }
+          }
+        />
       )}
     </>
   );

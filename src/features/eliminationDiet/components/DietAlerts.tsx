@@ -58,7 +58,7 @@ export function DietAlerts({ pet, diet, otherPlans }: DietProps & { otherPlans: 
         />
       )}
       {stage === 'lengthOver' && diet.challenges.length === 0 && outcomeBanner}
-      <DiaryWarnings diet={diet} />
+      <DiaryWarnings pet={pet} diet={diet} />
     </>
   );
 }

@@ -10,8 +10,10 @@ import { fontFamilies, spacing, typography, useAppTheme } from '@/theme';
 import { DAYS_PER_WEEK, type DietDay } from '../utils/dietDays';
 
 const CHART_HEIGHT = 160;
+/** Beyond this many days, thick strokes would close the gaps. */
+const MAX_THICK_STROKE_DAY_COUNT = 42;
 // The chart pads itself, so it extends into the card's padding.
-const CHART_OVERFLOW = spacing.md;
+const CHART_OVERFLOW = spacing.sm;
 const CHART_INSET = spacing.gutter + spacing.lg - CHART_OVERFLOW;
 
 /** Fills the width of a card. Missed days are gaps. */
@@ -24,9 +26,10 @@ export function ScoreChart({ days }: { days: DietDay[] }): ReactElement {
     itch: days.at(index)?.check?.itch ?? null,
     stool: days.at(index)?.check?.stool ?? null,
   }));
+  const strokeWidth = days.length > MAX_THICK_STROKE_DAY_COUNT ? 1.5 : 2.25;
   const series = [
-    { yKey: 'itch' as const, color: colors.chartPrimary, strokeWidth: 2.5 },
-    { yKey: 'stool' as const, color: colors.chartSecondary, strokeWidth: 2, strokeDasharray: [3, 5] },
+    { yKey: 'itch' as const, color: colors.chartPrimary, strokeWidth },
+    { yKey: 'stool' as const, color: colors.chartSecondary, strokeWidth, strokeDasharray: [3, 5] },
   ];
 
   function isIsolatedCheck(index: number): boolean {

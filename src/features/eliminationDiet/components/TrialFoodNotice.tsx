@@ -11,7 +11,7 @@ import type { PetProfile } from '@/services/database/pets';
 
 import { type RunningDiet, useOpenDiet } from '../hooks/useRunningDiet';
 import { useTrialFoodActions } from '../hooks/useTrialFoodActions';
-import { formatPlanFood } from '../utils/dietLabels';
+import { formatChallengedFood, formatPlanFood } from '../utils/dietLabels';
 import { findTrialFood, getTrialFoodStatus } from '../utils/trialFoods';
 
 interface TrialFoodNoticeProps {
@@ -19,8 +19,11 @@ interface TrialFoodNoticeProps {
   food: FoodReference & { name: string };
 }
 
-function formatRestriction({ plan, dayNumber }: RunningDiet): string {
+function formatRestriction(diet: RunningDiet): string {
+  const { plan, dayNumber } = diet;
   const food = formatPlanFood(plan);
+  const allergen = formatChallengedFood(diet);
+  if (allergen) return i18n.t('eliminationDiet.notice.challenge', { food, allergen });
   if (dayNumber < 1) return i18n.t('eliminationDiet.notice.from', { food, date: formatDisplayDate(plan.startDate) });
   if (dayNumber >= plan.lengthDays) return i18n.t('eliminationDiet.notice.untilComplete', { food });
   return i18n.t('eliminationDiet.notice.remaining', { food, count: plan.lengthDays - dayNumber });

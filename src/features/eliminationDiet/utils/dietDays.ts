@@ -37,6 +37,10 @@ export function listRunningChallenges({ plan, challenges }: Diet): Challenge[] {
   return plan.phase === 'done' ? [] : challenges.filter((challenge) => challenge.endDate === null);
 }
 
-export function isChallengeDay({ challenges }: Diet, date: LocalDate): boolean {
-  return challenges.some(({ startDate, endDate }) => startDate <= date && (endDate === null || date <= endDate));
+/** Returns `diet` with only the challenges that covered `date`, as running ones. */
+export function getDietOnDate(diet: Diet, date: LocalDate): Diet {
+  const challenges = diet.challenges.filter(
+    ({ startDate, endDate }) => startDate <= date && (endDate === null || date <= endDate),
+  );
+  return { ...diet, challenges: challenges.map((challenge) => ({ ...challenge, endDate: null })) };
 }

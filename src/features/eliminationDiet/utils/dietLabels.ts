@@ -37,14 +37,15 @@ export function formatDietStatus(diet: Diet, today: LocalDate): string {
   if (phase === 'done') return i18n.t('eliminationDiet.status.done');
   if (dayNumber < 1) return i18n.t('eliminationDiet.status.upcoming', { count: 1 - dayNumber });
   if (challenge) return i18n.t('eliminationDiet.status.challenge', { dayNumber: getDayNumber(challenge, today) });
-  if (dayNumber > lengthDays) return i18n.t('eliminationDiet.status.lengthOver', { dayNumber, lengthDays });
+  if (dayNumber > lengthDays) return i18n.t('eliminationDiet.status.lengthOver', { dayNumber });
   return i18n.t('eliminationDiet.status.day', { dayNumber, lengthDays });
 }
 
 export function formatDateRange(startDate: LocalDate, endDate: LocalDate | null): string {
   if (!endDate) return i18n.t('eliminationDiet.fromDate', { date: formatDisplayDate(startDate) });
   if (endDate <= startDate) return formatDisplayDate(endDate);
-  return `${formatDisplayDate(startDate)} – ${formatDisplayDate(endDate)}`;
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${formatDisplayDate(startDate, isSameYear ? 'short' : 'medium')} – ${formatDisplayDate(endDate)}`;
 }
 
 export function formatChallengeOutcome({ outcome, endDate }: Challenge): string {

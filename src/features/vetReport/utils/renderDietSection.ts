@@ -110,6 +110,7 @@ function renderDiet(diet: Diet, today: LocalDate): Html {
   const { plan, checks, trialFoods } = diet;
   const details = joinDetails([
     formatDateRange(plan.startDate, plan.completedOn),
+    i18n.t('vetReport.plannedLength', { lengthDays: plan.lengthDays }),
     formatDietStatus(diet, today),
     i18n.t('vetReport.checkCount', { count: checks.length }),
     formatList(trialFoods.map(({ name }) => name)),

@@ -21,7 +21,7 @@ export const eliminationDiet: typeof englishEliminationDiet = {
   missing: { title: 'Diese Diät gibt es nicht mehr', message: 'Sie wurde samt ihren Check-ins gelöscht.' },
   status: {
     day: 'Tag {{dayNumber}} von {{lengthDays}}',
-    lengthOver: 'Tag {{dayNumber}}, {{lengthDays}} geplant',
+    lengthOver: 'Tag {{dayNumber}} der Diät',
     challenge: 'Testtag {{dayNumber}}',
     upcoming_one: 'Beginnt morgen',
     upcoming_other: 'Beginnt in {{count}} Tagen',
@@ -44,6 +44,7 @@ export const eliminationDiet: typeof englishEliminationDiet = {
   },
   itch: {
     label: 'Juckreiz',
+    hint: 'Kratzen, Lecken oder Knabbern.',
     none: { label: 'Kein', summary: 'Kein Juckreiz', description: 'Nur normale Fellpflege.' },
     mild: { label: 'Leicht', summary: 'Leichter Juckreiz', description: 'Kratzt oder leckt sich ab und zu.' },
     often: { label: 'Oft', summary: 'Oft Juckreiz', description: 'Kratzt sich viel, lässt sich aber ablenken.' },
@@ -51,6 +52,7 @@ export const eliminationDiet: typeof englishEliminationDiet = {
   },
   stool: {
     label: 'Kot',
+    hint: 'Es zählt der weichste des Tages.',
     firm: { label: 'Fest', summary: 'Fester Kot', description: 'Gut geformt und leicht aufzuheben.' },
     soft: { label: 'Weich', summary: 'Weicher Kot', description: 'Geformt, hinterlässt aber Spuren.' },
     loose: { label: 'Breiig', summary: 'Breiiger Kot', description: 'Kaum oder gar nicht geformt.' },
@@ -98,12 +100,13 @@ export const eliminationDiet: typeof englishEliminationDiet = {
   },
   badEntry: {
     title: 'Schlecht vertragen trotz Diät',
-    message: '{{food}}, am {{date}}: Prüfe, ob noch etwas anderes gefressen wurde, und informiere die Praxis.',
+    message: '{{food}} ({{date}}): Prüfe, ob noch etwas anderes gefressen wurde, und informiere die Praxis.',
   },
   outsideFood: {
     title: 'Futter außerhalb der Diät',
     message:
       '{{food}} ({{date}}) gehört nicht zum Diätfutter. War es ein Ausrutscher, verlängere die Diät oder starte neu.',
+    mark: 'Es ist Diätfutter',
   },
   concurrentPlan: {
     title: 'Zwei Diäten laufen gleichzeitig',
@@ -153,6 +156,7 @@ export const eliminationDiet: typeof englishEliminationDiet = {
     submit: 'Test starten',
     started: 'Der Test läuft',
     instruction: 'Gib bis {{date}} täglich etwas davon zum Diätfutter. Hör auf, sobald Beschwerden auftreten.',
+    lengthOver: 'Die {{lengthDays}} Testtage sind vorbei. Wie ist es gelaufen?',
     record: 'Ergebnis eintragen',
     outcome: 'Ergebnis',
     outcomeRequired: 'Wähle ein Ergebnis.',
@@ -184,6 +188,7 @@ export const eliminationDiet: typeof englishEliminationDiet = {
     trialFood: 'Gehört zum Diätfutter',
     remaining_one: 'Noch einen Tag lang nur {{food}}.',
     remaining_other: 'Noch {{count}} Tage lang nur {{food}}.',
+    challenge: 'Nur {{food}}, dazu {{allergen}} für den Test.',
     untilComplete: 'Bis zum Ende der Diät nur {{food}}.',
     from: 'Ab {{date}} nur {{food}}.',
     mark: 'Als Diätfutter markieren',

@@ -13,6 +13,7 @@ export const vetReport: typeof englishVetReport = {
   foods: 'Mahlzeiten nach Futter und Reaktion',
   reactions: 'Letzte Reaktionen',
   weight: 'Gewicht',
+  plannedLength: '{{lengthDays}} Tage geplant',
   checkCount_one: '{{count}} Check-in',
   checkCount_other: '{{count}} Check-ins',
   challengeCount_one: '{{count}} Test',

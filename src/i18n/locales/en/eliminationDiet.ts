@@ -18,7 +18,7 @@ export const eliminationDiet = {
   missing: { title: 'This diet isn’t here any more', message: 'It was deleted, along with its check-ins.' },
   status: {
     day: 'Day {{dayNumber}} of {{lengthDays}}',
-    lengthOver: 'Day {{dayNumber}}, {{lengthDays}} planned',
+    lengthOver: 'Day {{dayNumber}} of the diet',
     challenge: 'Challenge day {{dayNumber}}',
     upcoming_one: 'Starts tomorrow',
     upcoming_other: 'Starts in {{count}} days',
@@ -37,6 +37,7 @@ export const eliminationDiet = {
   },
   itch: {
     label: 'Itching',
+    hint: 'Scratching, licking, chewing or rubbing.',
     none: { label: 'None', summary: 'No itching', description: 'No more than normal grooming.' },
     mild: { label: 'Mild', summary: 'Mild itching', description: 'Scratches or licks now and then.' },
     often: { label: 'Often', summary: 'Often itchy', description: 'Scratches a lot, but stops to eat or play.' },
@@ -44,6 +45,7 @@ export const eliminationDiet = {
   },
   stool: {
     label: 'Stool',
+    hint: 'Go by the softest of the day.',
     firm: { label: 'Firm', summary: 'Firm stool', description: 'Well formed and easy to pick up.' },
     soft: { label: 'Soft', summary: 'Soft stool', description: 'Formed, but leaves a mark.' },
     loose: { label: 'Loose', summary: 'Loose stool', description: 'Mushy, with little or no shape.' },
@@ -96,6 +98,7 @@ export const eliminationDiet = {
     title: 'A food outside the diet',
     message:
       '{{food}}, on {{date}}, isn’t one of the trial’s foods. If it was a slip, consider extending or restarting.',
+    mark: 'It is a trial food',
   },
   concurrentPlan: {
     title: 'Two diets are running',
@@ -139,6 +142,7 @@ export const eliminationDiet = {
     submit: 'Start the challenge',
     started: 'The challenge has started',
     instruction: 'Add a little to the trial food each day until {{date}}. Stop as soon as the signs return.',
+    lengthOver: 'The {{lengthDays}} days of this challenge are over. How did it go?',
     record: 'Record the result',
     outcome: 'Result',
     outcomeRequired: 'Choose a result.',
@@ -170,6 +174,7 @@ export const eliminationDiet = {
     trialFood: 'One of the trial’s foods',
     remaining_one: 'Only {{food}} for one more day.',
     remaining_other: 'Only {{food}} for {{count}} more days.',
+    challenge: 'Only {{food}}, plus {{allergen}} for the challenge.',
     untilComplete: 'Only {{food}} until the diet is complete.',
     from: 'Only {{food}} from {{date}}.',
     mark: 'Mark as a trial food',

@@ -11,6 +11,7 @@ export const vetReport = {
   foods: 'Meals by food and reaction',
   reactions: 'Latest reactions',
   weight: 'Weight',
+  plannedLength: '{{lengthDays}} days planned',
   checkCount_one: '{{count}} check-in',
   checkCount_other: '{{count}} check-ins',
   challengeCount_one: '{{count}} challenge',
