@@ -10,6 +10,15 @@ async function openDietOffline(phone: AppDriver): Promise<void> {
   await phone.page.context().setOffline(true);
 }
 
+/** Toggles the connection, which starts a sync, and waits for that sync's response. */
+async function reconnectPhone({ page }: AppDriver): Promise<void> {
+  await page.context().setOffline(true);
+  await page.waitForFunction(() => !navigator.onLine);
+  const syncResponse = page.waitForResponse('**/sync');
+  await page.context().setOffline(false);
+  await syncResponse;
+}
+
 async function startPlan(phone: AppDriver, protein: string): Promise<void> {
   await phone.pressButton('Plan a diet');
   await phone.pressButton('Continue');
@@ -35,7 +44,7 @@ test('two phones that each start a plan offline agree on the current one', async
 
   await startPlan(app, 'rabbit');
   await startPlan(secondApp, 'horse');
-  for (const phone of phones) await phone.page.context().setOffline(false);
+  for (const phone of [app, secondApp, app]) await reconnectPhone(phone);
 
   for (const phone of phones) {
     await expect(phone.getByText('Two diets are running')).toBeVisible();
@@ -54,7 +63,7 @@ test('two phones that check in on the same day write one record', async ({ app, 
 
   await saveCheck(app, 'Mild');
   await saveCheck(secondApp, 'Constant');
-  for (const phone of phones) await phone.page.context().setOffline(false);
+  for (const phone of [app, secondApp, app]) await reconnectPhone(phone);
 
   for (const phone of phones) await expect(phone.getByText('Constant itching')).toBeVisible();
 });

@@ -4,10 +4,12 @@ import { buildAllergy, buildPet } from '@dev/testing/builders';
 import { buildDiaryEntry } from '@dev/testing/diaryBuilders';
 import { buildChecks, buildPlan } from '@dev/testing/dietBuilders';
 import type { RecordSet } from '@dev/testing/RecordSet';
+import { buildPersonalFood } from '@dev/testing/scanBuilders';
 
 import type { AppDriver } from '../support/AppDriver';
 import { buildTrialRecords } from '../support/dietRecords';
 import { test } from '../support/fixtures';
+import { scanTypedBarcode } from '../support/scanning';
 
 async function openPet(app: AppDriver, t: TFunction, records: RecordSet): Promise<void> {
   await app.signInAsNewUser({ records });
@@ -104,6 +106,9 @@ test('diet warnings and completion', async ({ app, t }) => {
   });
   await app.pressRow(t('home.emergency'));
   await app.captureScreenshot('emergency-card-incomplete');
+  await app.pressButton(t('emergencyCard.missing.add'));
+  await app.captureScreenshot('emergency-card-missing-facts');
+  await app.pressButton(t('common.close'));
   await app.pressButton(t('common.back'));
   await app.pressRow(t('home.diet'));
   await app.captureScreenshot('diet-warnings');
@@ -116,6 +121,15 @@ test('diet warnings and completion', async ({ app, t }) => {
   await app.pressButton(t('eliminationDiet.menu.complete'));
   await app.pressButton(t('eliminationDiet.menu.completeConfirm'));
   await captureScrolled(app, t('eliminationDiet.status.done'), 'diet-not-improved');
+});
+
+test('diet notice on a result', async ({ app, t }) => {
+  const barcode = '2001234567893';
+  await app.signInAsNewUser({ records: { ...buildTrialRecords(23), personalFood: [buildPersonalFood({ barcode })] } });
+  await scanTypedBarcode(app, t, barcode);
+  await app.captureScreenshot('diet-result-outside');
+  await app.pressButton(t('eliminationDiet.notice.mark'));
+  await app.captureScreenshot('diet-result-trial-food');
 });
 
 test('diet of a read-only pet', async ({ app, t }) => {
