@@ -1,7 +1,6 @@
 import type { AppError } from '@/services/api/AppError';
 import {
   countUnsentSubmissions,
-  findOpenSubmission,
   findSubmission,
   listSubmissions,
   type Submission,
@@ -35,12 +34,10 @@ function getQueue(context: EndpointContext): SubmissionQueue {
 }
 
 async function findEditedSubmission(
-  { submissionId, barcode = '' }: { submissionId?: string; barcode?: string },
+  id: string,
   { database, files }: EndpointContext,
 ): Promise<EditedSubmission | null> {
-  const submission = submissionId
-    ? await findSubmission(database, submissionId)
-    : await findOpenSubmission(database, barcode);
+  const submission = await findSubmission(database, id);
   if (!submission) return null;
   return { ...submission, photoUri: submission.photoFileName && (await files.findUri(submission.photoFileName)) };
 }

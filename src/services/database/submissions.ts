@@ -67,8 +67,8 @@ export function findSubmission(reader: SqlReader, id: string): Promise<Submissio
   return reader.getFirstAsync('SELECT * FROM submissions WHERE id = ?', [id]);
 }
 
-/** Returns the newest undecided submission for `barcode`. */
-export function findOpenSubmission(reader: SqlReader, barcode: string): Promise<Submission | null> {
+/** Returns the newest undecided submission for `barcode`. An unsent one is newer whatever the clocks say. */
+function findOpenSubmission(reader: SqlReader, barcode: string): Promise<Submission | null> {
   return reader.getFirstAsync(
     `SELECT * FROM submissions WHERE barcode = ? AND status IN ('queued', 'refused', 'pending')
      ORDER BY status = 'pending', createdAt DESC`,

@@ -1,8 +1,9 @@
 import { FormikProvider } from 'formik';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Banner, Button, ButtonRow, FormSubmitButton, IconButton, NavigationHeader, Screen } from '@/components';
 import { IngredientsField } from '@/features/products';
@@ -20,16 +21,20 @@ export function SubmissionReviewScreen({ route }: ScreenProps<'SubmissionReview'
   const { submission, currentProduct } = route.params;
   const { formik, mode, setMode, isDeciding, approveSubmission, rejectSubmission, cancelEditing } =
     useSubmissionReview(submission);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isEditing = mode === 'edit';
+
+  function startEditing(): void {
+    setMode('edit');
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   const navigationHeader = isEditing ? (
     <NavigationHeader title={t('moderation.review.editTitle')} leading="close" onBack={cancelEditing} />
   ) : (
     <NavigationHeader
       title={t(currentProduct ? 'moderation.queue.correction' : 'moderation.queue.newProduct')}
-      action={
-        <IconButton icon={Pencil} label={t('common.edit')} isDisabled={isDeciding} onPress={() => setMode('edit')} />
-      }
+      action={<IconButton icon={Pencil} label={t('common.edit')} isDisabled={isDeciding} onPress={startEditing} />}
     />
   );
   const footer = isEditing ? (
@@ -60,6 +65,7 @@ export function SubmissionReviewScreen({ route }: ScreenProps<'SubmissionReview'
           </>
         }
         footer={footer}
+        scrollRef={scrollRef}
       >
         {!submission.hasPhoto && <Banner tone="neutral" icon={ImageOff} message={t('moderation.review.noPhoto')} />}
         {isEditing ? (
@@ -69,11 +75,11 @@ export function SubmissionReviewScreen({ route }: ScreenProps<'SubmissionReview'
           </>
         ) : (
           <>
+            <ProductTextCard title={t('moderation.review.submitted')} product={submission} />
             <VerdictImpact
               submittedText={submission.ingredientsText}
               currentText={currentProduct?.ingredientsText ?? ''}
             />
-            <ProductTextCard title={t('moderation.review.submitted')} product={submission} />
           </>
         )}
         {currentProduct && <ProductTextCard title={t('moderation.review.current')} product={currentProduct} />}

@@ -26,6 +26,14 @@ export function SubmissionForm({ params, previous }: SubmissionFormProps): React
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { formik, mode, attachPhoto } = useSubmissionForm(params, previous);
+  // For a known product the ingredient list is what needs input, so it comes first.
+  const isProductKnown = formik.initialValues.barcode !== '' && formik.initialValues.name !== '';
+  const productSection = (
+    <Section title={t('submissions.form.product')}>
+      <BarcodeField />
+      <ProductFields />
+    </Section>
+  );
 
   return (
     <FormikProvider value={formik}>
@@ -49,13 +57,13 @@ export function SubmissionForm({ params, previous }: SubmissionFormProps): React
           />
         )}
         {!isOnline && <Banner tone="neutral" icon={WifiOff} message={t('submissions.form.offline')} />}
-        <BarcodeField />
-        <ProductFields />
+        {!isProductKnown && productSection}
         <Section title={t('submissions.form.panel')}>
           <PhotoField previous={previous} onPick={attachPhoto} />
           <IngredientsField hint={t('submissions.form.ingredientsHint')} />
           <IngredientCleanup name="ingredientsText" />
         </Section>
+        {isProductKnown && productSection}
       </Screen>
     </FormikProvider>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +25,7 @@ export function SubmissionVerdictRow({ barcode }: { barcode: string }): ReactEle
   }
 
   if (!sources) return <Skeleton height={sizes.row} />;
-  if (!analysis) return <ListRow title={t('submissions.list.showVerdict')} onPress={openResult} />;
+  if (!analysis) return <ListRow icon={ScanBarcode} title={t('submissions.list.showVerdict')} onPress={openResult} />;
 
   const verdict = computeVerdict(analysis, selectedPet?.allergies ?? []);
   const { icon, tone, title, label } = describeVerdict(verdict, selectedPet);

@@ -22,7 +22,7 @@ export function ZoomablePhoto({ uri, height }: { uri: string; height: number }):
   return (
     <View
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.frame, { height, backgroundColor: colors.surfaceVariant }]}
+      style={[styles.frame, { height, backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant }]}
     >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
@@ -53,7 +53,7 @@ export function ZoomablePhoto({ uri, height }: { uri: string; height: number }):
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, overflow: 'hidden' },
+  frame: { borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   photo: { flex: 1, pointerEvents: 'none' },
   control: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },

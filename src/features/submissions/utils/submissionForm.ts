@@ -33,19 +33,12 @@ export function createSubmissionSchema(): AnyObjectSchema {
   return createProductSchema().shape({ barcode: createBarcodeSchema().required(i18n.t('products.barcode.required')) });
 }
 
-/** `params` come from a newer look at the pack than `previous`, so they have priority. */
 export function createSubmissionFormValues(
   params: SubmissionParams,
   previous: Submission | null,
 ): SubmissionFormValues {
-  return {
-    barcode: params.barcode || previous?.barcode || '',
-    name: params.name || previous?.name || '',
-    brand: params.brand || previous?.brand || '',
-    species: params.species ?? previous?.species ?? null,
-    ingredientsText: params.ingredientsText || previous?.ingredientsText || '',
-    photoUri: params.photoUri,
-  };
+  const { barcode = '', name = '', brand = '', species = null, ingredientsText = '' } = previous ?? params;
+  return { barcode, name, brand, species, ingredientsText, photoUri: params.photoUri };
 }
 
 export function parseProductFormValues({ name, brand, species, ingredientsText }: ProductFormValues): ProductDetails {

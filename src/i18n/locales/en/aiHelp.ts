@@ -27,8 +27,8 @@ export const aiHelp = {
     fallback: 'You can still add allergens yourself.',
   },
   proposals: {
-    title_one: '{{count}} allergen to check',
-    title_other: '{{count}} allergens to check',
+    title_one: '{{count}} allergen found',
+    title_other: '{{count}} allergens found',
     message: 'AI can misread or miss things, so compare these with the report.',
     passage: '“{{passage}}”',
     addAllergen: 'Add {{allergen}}',
