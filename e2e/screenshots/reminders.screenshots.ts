@@ -29,7 +29,7 @@ test('first reminder', async ({ app, t }) => {
   await app.captureScreenshot('reminders-editor');
   await app.pressButton(t('common.save'));
   await app.captureScreenshot('reminders-exact-alarms');
-  await app.pressButton(t('common.cancel'));
+  await app.pressButton(t('reminders.exactAlarms.later'));
   await app.pressButton(t('common.back'));
   await app.page.evaluate(() => {
     window.standIns.notifications.permission = 'denied';

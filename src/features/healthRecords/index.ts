@@ -1,2 +1,2 @@
 export { useHealthSummary } from './hooks/useHealthSummary';
-export { convertFromKg, formatWeight } from './utils/weights';
+export { formatWeight } from './utils/weights';

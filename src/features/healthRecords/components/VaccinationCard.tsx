@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ListRow, Pill, WrapRow } from '@/components';
+import { Button, ButtonRow, Card, ListRow, Pill, WrapRow } from '@/components';
 import { type ClassifiedVaccination, isVaccinationDue, type VaccinationStatus } from '@/domain/vaccinations';
 import { formatDisplayDate } from '@/i18n/format';
 import { spacing, type Tone } from '@/theme';
@@ -50,18 +49,19 @@ export function VaccinationCard({ vaccination, isReadOnly, onEdit, onRenew }: Va
         </WrapRow>
       )}
       {hasDueDate && !isReadOnly && (
-        <WrapRow>
-          <VaccinationReminderButton vaccination={vaccination} />
-          {isVaccinationDue(vaccination) && (
-            <Button
-              variant="secondary"
-              size="compact"
-              icon={Check}
-              label={t('healthRecords.vaccinations.renew')}
-              onPress={onRenew}
-            />
-          )}
-        </WrapRow>
+        <View style={styles.actions}>
+          <ButtonRow>
+            <VaccinationReminderButton vaccination={vaccination} />
+            {isVaccinationDue(vaccination) && (
+              <Button
+                variant="secondary"
+                size="compact"
+                label={t('healthRecords.vaccinations.renew')}
+                onPress={onRenew}
+              />
+            )}
+          </ButtonRow>
+        </View>
       )}
     </Card>
   );
@@ -69,5 +69,6 @@ export function VaccinationCard({ vaccination, isReadOnly, onEdit, onRenew }: Va
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.md, paddingTop: spacing.xs },
+  actions: { paddingTop: spacing.xs },
   singleRow: { paddingBottom: spacing.xs },
 });

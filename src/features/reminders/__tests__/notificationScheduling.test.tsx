@@ -5,7 +5,7 @@ import { updatePreferences } from '@/store/preferencesSlice';
 import { deleteSession } from '@/store/sessionThunks';
 import { runSync } from '@/store/syncThunks';
 import { buildPet } from '@dev/testing/builders';
-import { buildReminder } from '@dev/testing/careBuilders';
+import { buildDose, buildReminder } from '@dev/testing/careBuilders';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { flushUpdates, renderApp } from '@dev/testing/renderApp';
 import { setCurrentTime } from '@dev/testing/setCurrentTime';
@@ -122,6 +122,16 @@ it('opens the reminder of a pressed notification', async () => {
   act(() => notifications.pressNotification(notifications.listScheduled()[0]));
 
   expect(await screen.findByRole('heading', { name: 'Prednisolone' })).toBeOnTheScreen();
+});
+
+it('shows another phone’s tick when a notification is pressed within the open app', async () => {
+  const { notifications, services, getSession } = await launchWithReminder();
+  const record = buildDose({ petId: pet.id, reminderId: reminder.id, scheduledAt: '2027-01-09T08:00' });
+  services.server.state.recordLog.push({ type: 'dose', record, userId: getSession().userId });
+
+  await act(async () => notifications.pressNotification({ reminderId: reminder.id }));
+
+  expect(await screen.findByText(/Given by Alex/)).toBeOnTheScreen();
 });
 
 it('opens the reminder of the notification that started the app', async () => {

@@ -33,6 +33,7 @@ export function useNotificationPermission(): NotificationPermissionControls {
       title: t('reminders.exactAlarms.title'),
       message: t('reminders.exactAlarms.message'),
       confirmLabel: t('common.openSettings'),
+      cancelLabel: t('reminders.exactAlarms.later'),
     });
     if (shouldOpenSetting) await openExactAlarmSetting();
   }

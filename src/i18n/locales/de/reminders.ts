@@ -80,6 +80,7 @@ export const reminders: typeof englishReminders = {
     allow: 'Erlauben',
   },
   exactAlarms: {
+    later: 'Nicht jetzt',
     section: 'Kommen Erinnerungen zu spät?',
     title: 'Auf die Minute erinnern',
     message: 'Android kann Erinnerungen verzögern, solange du Bowlwise nicht unter „Wecker und Erinnerungen“ zulässt.',

@@ -78,6 +78,7 @@ export const reminders = {
     allow: 'Allow',
   },
   exactAlarms: {
+    later: 'Not now',
     section: 'Reminders arriving late?',
     title: 'Get reminders on the minute',
     message: 'Android can delay them unless you allow Bowlwise under “Alarms & reminders”.',
