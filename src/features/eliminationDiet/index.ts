@@ -1,6 +1,6 @@
 export { TrialFoodNotice } from './components/TrialFoodNotice';
-export { type TodayCheckIn, useDietStatusLine, useTodayCheckIns } from './hooks/useDietSummaries';
-export { type RunningDiet, useRunningDiet } from './hooks/useRunningDiet';
+export { useDietStatusLine, useTodayCheckIns } from './hooks/useDietSummaries';
+export { useRunningDiet } from './hooks/useRunningDiet';
 export { getDayNumber, listDietDays } from './utils/dietDays';
 export {
   formatChallengedFood,
@@ -12,4 +12,4 @@ export {
   formatScore,
 } from './utils/dietLabels';
 export { computeMeanScore, findComparisonChecks, SCORE_NAMES, SCORES } from './utils/dietRules';
-export { getTrialFoodStatus, type TrialFoodStatus } from './utils/trialFoods';
+export { getTrialFoodStatus } from './utils/trialFoods';

@@ -6,7 +6,7 @@ import { usePets } from '@/store/petHooks';
 import { useOpenDiet } from './useRunningDiet';
 import { formatDietStatus } from '../utils/dietLabels';
 
-export interface TodayCheckIn {
+interface TodayCheckIn {
   pet: PetProfile;
   /** For example "Day 23 of 56". */
   statusLine: string;

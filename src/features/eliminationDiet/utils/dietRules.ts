@@ -21,9 +21,9 @@ const MAX_CHECK_AGE_DAYS = 3;
 /** The time on the trial diet alone before the next challenge. */
 const WASHOUT_DAYS = { reacted: 14, tolerated: 7 };
 
-export type WaitReason = 'lengthNotOver' | 'poorStool' | 'worsening' | 'washout' | 'noRecentCheck';
-export type DietOutcome = 'improved' | 'notImproved' | 'unknown';
-export type DietStage =
+type WaitReason = 'lengthNotOver' | 'poorStool' | 'worsening' | 'washout' | 'noRecentCheck';
+type DietOutcome = 'improved' | 'notImproved' | 'unknown';
+type DietStage =
   | 'upcoming'
   | 'transition'
   | 'early'

@@ -7,9 +7,9 @@ import { listRunningChallenges } from './dietDays';
 import { isSameName, listIngredientAllergenIds } from './ingredients';
 
 /** `name` identifies the food only when both references are null. */
-export type DietFood = FoodReference & { name?: string };
+type DietFood = FoodReference & { name?: string };
 
-export type TrialFoodStatus = 'trialFood' | 'outsideDiet';
+type TrialFoodStatus = 'trialFood' | 'outsideDiet';
 
 // A treat has more ingredients than its name says, and breaks a trial.
 const TREAT_PATTERN = /treat|chew|snack|stick|biscuit|lecker|keks|\bkau/i;
