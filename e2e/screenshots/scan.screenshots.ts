@@ -180,12 +180,15 @@ test('saved foods', async ({ app, t }) => {
   ];
   await app.signInAsNewUser({ records: { ...buildAllergicPets(), personalFood } });
   await app.pressTab('Account');
-  await app.pressRow(t('products.savedFoods.title'));
+  await app.pressRow(t('account.savedFoods'));
   await app.captureScreenshot('saved-foods');
-  for (const { name } of personalFood) {
-    await app.pressButton(t('products.savedFoods.editNamed', { name }));
-    await app.captureScreenshot('saved-foods-editor');
-    await app.pressButton(t('products.savedFoods.delete'));
-  }
+  await app.pressButton(t('products.savedFoods.editNamed', { name: 'Highland Lamb' }));
+  await app.captureScreenshot('saved-foods-editor');
+});
+
+test('no saved foods', async ({ app, t }) => {
+  await app.signInAsNewUser();
+  await app.pressTab('Account');
+  await app.pressRow(t('account.savedFoods'));
   await app.captureScreenshot('saved-foods-empty');
 });

@@ -32,10 +32,7 @@ async function refreshProduct(
 export const { useGetFoodSourcesQuery, useRefreshProductQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getFoodSources: build.query({
-      // A running query ignores invalidations, so the transaction keeps writes from committing between its reads.
-      queryFn: createQueryFn((reference: FoodReference, { database }) =>
-        database.runTransaction((transaction) => findFoodSources(transaction, reference)),
-      ),
+      queryFn: createQueryFn((reference: FoodReference, { database }) => findFoodSources(database, reference)),
       providesTags: ['product', 'personalFood'],
     }),
     refreshProduct: build.query({ queryFn: createQueryFn(refreshProduct), keepUnusedDataFor: 0 }),
