@@ -1,4 +1,4 @@
 export { BarcodeField } from './components/BarcodeField';
 export { IngredientsField } from './components/IngredientsField';
-export { describeVerdict } from './utils/describeVerdict';
+export { describeVerdict, type VerdictDescription } from './utils/describeVerdict';
 export { createBarcodeSchema, createIngredientsSchema } from './utils/foodSchemas';
