@@ -80,5 +80,7 @@ module.exports = defineConfig([
     files: ['**/__tests__/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off', 'import/no-restricted-paths': 'off' },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -1,7 +1,8 @@
-import { Button, Sheet, type DateTimePickerProps } from '@/components';
-import { fontFamilies, radii, spacing, useAppTheme } from '@/theme';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { Button, Sheet, type DateTimePickerProps } from '@/components';
+import { fontFamilies, radii, spacing, useAppTheme } from '@/theme';
 
 /** Stands in for NativeDateTimePicker. Playwright fills the `date-time-input` test id, then presses Done. */
 export function BrowserDateTimePicker({

@@ -1,5 +1,5 @@
-import type { ApiSchemas } from '@/types/ApiSchemas';
 import type { paths } from '@/types/api';
+import type { ApiSchemas } from '@/types/ApiSchemas';
 
 export interface FakeRequest {
   /** Parsed JSON, or the bytes of an upload. */

@@ -2,11 +2,11 @@ import { type AxiosAdapter, AxiosError, type AxiosResponse, type InternalAxiosRe
 
 import { FakeProblem, type FakeRoute } from './FakeRoute';
 import { createAccountRoutes } from './routes/accountRoutes';
+import { createAiRoutes } from './routes/aiRoutes';
 import { createAuthRoutes } from './routes/authRoutes';
 import { createCatalogueRoutes } from './routes/catalogueRoutes';
 import { createCommunityRoutes } from './routes/communityRoutes';
 import { createHouseholdRoutes } from './routes/householdRoutes';
-import { createAiRoutes } from './routes/aiRoutes';
 import { createProductRoutes } from './routes/productRoutes';
 import { createSyncRoutes } from './routes/syncRoutes';
 import { createFakeServerState, type FakeServerState } from './state';

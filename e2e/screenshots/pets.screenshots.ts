@@ -1,3 +1,5 @@
+import { buildAllergy, buildPet } from '@dev/testing/builders';
+
 import { expect, test } from '../support/fixtures';
 import { createTestEmail } from '../support/testServer';
 
@@ -56,4 +58,32 @@ test('first pet and its allergies', async ({ app, t }) => {
   await app.pressButton(t('pets.editTitle'));
   await app.pressButton(t('pets.delete'));
   await app.captureScreenshot('pets-delete');
+});
+
+test('Pet List and overview with records', async ({ app, t }) => {
+  await app.signIn('pro@bowlwise.test');
+  await expect(app.getByText(t('home.checkIn', { name: 'Mila' }))).toBeVisible();
+  await app.captureScreenshot('pets-list');
+  await app.getByText(t('scanHistory.recent')).evaluate((element) => element.scrollIntoView());
+  await app.captureScreenshot('pets-list-scans');
+  await app.pressRow('Mila');
+  await app.captureScreenshot('pets-overview');
+});
+
+test('a read-only pet with a long name and many allergies', async ({ app, t }) => {
+  const pet = buildPet({ name: 'Sir Reginald Fluffington of Westminster.', species: 'dog' });
+  const allergenIds = ['beef', 'dairy', 'chicken', 'wheat', 'soy', 'lamb'];
+  await app.signInAsNewUser({
+    records: {
+      pet: [buildPet(), buildPet({ name: 'Luna' }), pet],
+      allergy: allergenIds.map((allergenId) => buildAllergy({ petId: pet.id, allergenId })),
+    },
+  });
+  await expect(app.getByText(t('pets.readOnly.label'))).toBeVisible();
+  await app.getByText(t('pets.readOnly.label')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('pets-list-read-only');
+  await app.pressRow(pet.name);
+  await app.captureScreenshot('pets-overview-read-only');
+  await app.pressRow(t('allergies.title'));
+  await app.captureScreenshot('allergies-read-only');
 });

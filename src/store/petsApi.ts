@@ -11,12 +11,14 @@ export type PetDetails = Omit<Pet, keyof SyncFields | 'ownerScope' | 'photoAttac
 interface SavePetArgument {
   id: string;
   details: PetDetails;
+  /** The household of a new pet, or null for a personal one. An existing pet keeps its scope. */
+  householdId: string | null;
   /** A new photo, null to remove the photo, or undefined to keep it. */
   photo?: PickedFile | null;
 }
 
 async function savePet(
-  { id, details, photo }: SavePetArgument,
+  { id, details, householdId, photo }: SavePetArgument,
   { database, files, userId }: EndpointContext,
 ): Promise<void> {
   const replacedPhoto = await database.runTransaction(async (transaction) => {
@@ -27,7 +29,7 @@ async function savePet(
       ...details,
       id,
       photoAttachmentId,
-      ownerScope: previous?.ownerScope ?? { userId },
+      ownerScope: previous?.ownerScope ?? (householdId ? { householdId } : { userId }),
     });
     if (photo) await addAttachment(transaction, files, id, photo);
 

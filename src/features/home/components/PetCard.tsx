@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Chevron, Pill, WrapRow } from '@/components';
 import { joinDetails } from '@/domain/text';
+import { useDietStatusLine } from '@/features/eliminationDiet';
 import { formatPetAge, PetAvatar } from '@/features/pets';
 import { formatAllergy } from '@/i18n/allergens';
 import type { PetProfile } from '@/services/database/pets';
@@ -14,8 +16,9 @@ const MAX_ALLERGY_PILL_COUNT = 4;
 
 export function PetCard({ pet, onPress }: { pet: PetProfile; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  const dietStatusLine = useDietStatusLine(pet.id);
   const hiddenAllergyCount = pet.allergies.length - MAX_ALLERGY_PILL_COUNT;
-  const hasPills = pet.allergies.length > 0 || pet.isReadOnly;
+  const hasPills = pet.allergies.length > 0 || dietStatusLine !== null || pet.isReadOnly;
 
   return (
     <Card tint={pet.species === 'cat' ? 'purple' : 'blue'} onPress={onPress}>
@@ -39,6 +42,7 @@ export function PetCard({ pet, onPress }: { pet: PetProfile; onPress: () => void
             <Pill key={allergy.id} tone="error" label={formatAllergy(allergy)} />
           ))}
           {hiddenAllergyCount > 0 && <Pill tone="error" label={`+${hiddenAllergyCount}`} />}
+          {dietStatusLine ? <Pill tone="primary" icon={CalendarCheck} label={dietStatusLine} /> : null}
           {pet.isReadOnly && <Pill tone="neutral" icon={Lock} label={t('pets.readOnly.label')} />}
         </WrapRow>
       )}

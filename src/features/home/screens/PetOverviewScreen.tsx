@@ -13,6 +13,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, IconButton, ListRow, NavigationHeader, RowGroup, Screen } from '@/components';
 import { joinDetails } from '@/domain/text';
+import { useDietStatusLine } from '@/features/eliminationDiet';
+import { useHealthSummary } from '@/features/healthRecords';
 import { formatPetAge, MissingPetScreen, PetAvatar, ReadOnlyBanner } from '@/features/pets';
 import { usePet, usePetSelection } from '@/store/petHooks';
 import { spacing } from '@/theme';
@@ -27,6 +29,8 @@ export function PetOverviewScreen({ route }: NativeStackScreenProps<PetsStackPar
   const { petId } = route.params;
   const pet = usePet(petId);
   const { selectPet } = usePetSelection();
+  const dietStatusLine = useDietStatusLine(petId);
+  const healthSummary = useHealthSummary(petId);
   if (!pet) return <MissingPetScreen />;
 
   function openScanner(): void {
@@ -67,13 +71,13 @@ export function PetOverviewScreen({ route }: NativeStackScreenProps<PetsStackPar
         <FeatureTile
           icon={CalendarCheck}
           title={t('home.diet')}
-          subtitle={t('home.dietHint')}
+          subtitle={dietStatusLine ?? t('home.dietHint')}
           onPress={() => navigation.navigate('EliminationDiet', { petId })}
         />
         <FeatureTile
           icon={HeartPulse}
           title={t('home.health')}
-          subtitle={t('home.healthHint')}
+          subtitle={healthSummary}
           onPress={() => navigation.navigate('HealthRecords', { petId })}
         />
         <FeatureTile

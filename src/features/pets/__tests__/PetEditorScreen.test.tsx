@@ -81,3 +81,34 @@ describe('PetEditorScreen', () => {
     expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   });
 });
+
+describe('a new pet of a household member', () => {
+  const householdId = '00000000-0000-4000-8000-0000000000b0';
+
+  async function saveNewPet({ user, getSession }) {
+    await user.paste(screen.getByLabelText('Name'), 'Luna');
+    await user.press(screen.getByRole('radio', { name: 'Cat' }));
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await screen.findByText('What does Luna react to?');
+    const [pet] = await selectRecords(getSession().database, 'pet', 'name = ?', ['Luna']);
+    return pet;
+  }
+
+  it('is shared by default, also beyond the member’s own limit', async () => {
+    const app = await renderApp({ account: { householdId }, records: { pet: [buildPet(), buildPet()] } });
+    await app.user.press(screen.getByRole('button', { name: 'Add a pet' }));
+
+    const pet = await saveNewPet(app);
+
+    expect(pet.ownerScope).toEqual({ householdId });
+  });
+
+  it('stays personal when sharing is switched off', async () => {
+    const app = await renderApp({ account: { householdId }, route: { name: 'PetEditor' } });
+    await app.user.press(screen.getByRole('switch', { name: /Share with your household/ }));
+
+    const pet = await saveNewPet(app);
+
+    expect(pet.ownerScope).toEqual({ userId: app.getSession().userId });
+  });
+});

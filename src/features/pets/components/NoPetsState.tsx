@@ -3,12 +3,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components';
+import { useSyncStatus } from '@/store/syncHooks';
 
 import { useAddPet } from '../hooks/useAddPet';
 
 export function NoPetsState({ message }: { message?: string }): ReactElement {
   const { t } = useTranslation();
   const addPet = useAddPet();
+  const { isPullComplete, state } = useSyncStatus();
+
+  // On a new phone the account's pets may still be on the server.
+  if (!isPullComplete) {
+    return (
+      <EmptyState
+        mood="searching"
+        title={t('pets.restoring.title')}
+        message={t(state === 'offline' ? 'pets.restoring.offlineMessage' : 'pets.restoring.message')}
+        secondaryAction={{ label: t('home.addPet'), onPress: addPet }}
+      />
+    );
+  }
 
   return (
     <EmptyState

@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useDiscardGuard, useMutationFeedback } from '@/components';
 import type { Pet } from '@/domain/records';
 import { createRecordId } from '@/services/ids';
+import { useAccount } from '@/store/hooks';
 import { usePetSelection } from '@/store/petHooks';
 import { useDeletePetMutation, useSavePetMutation } from '@/store/petsApi';
 import type { ScreenProps } from '@/types/navigation';
 
+import { usePetAllowance } from './usePetAllowance';
 import { createPetFormValues, createPetSchema, parsePetFormValues, type PetFormValues } from '../utils/petForm';
 
 interface PetEditor {
@@ -24,18 +26,24 @@ export function usePetEditor(pet: Pet | undefined): PetEditor {
   const confirm = useConfirm();
   const reportMutation = useMutationFeedback();
   const { selectPet } = usePetSelection();
+  const { householdId } = useAccount();
+  const { canAddHouseholdPet } = usePetAllowance();
   const [savePet] = useSavePetMutation();
   const [deletePet] = useDeletePetMutation();
   const [petId] = useState(() => pet?.id ?? createRecordId());
 
   const formik = useFormik({
-    initialValues: createPetFormValues(pet),
+    initialValues: createPetFormValues(pet, canAddHouseholdPet),
     validationSchema: createPetSchema,
     async onSubmit(values) {
       const details = parsePetFormValues(values);
-      const isSaved = await reportMutation(savePet({ id: petId, details, photo: values.photo }), {
-        message: t('pets.saved', { name: details.name }),
+      const mutation = savePet({
+        id: petId,
+        details,
+        photo: values.photo,
+        householdId: values.isShared ? householdId : null,
       });
+      const isSaved = await reportMutation(mutation, { message: t('pets.saved', { name: details.name }) });
       if (!isSaved) return;
       selectPet(petId);
       if (pet) navigation.goBack();

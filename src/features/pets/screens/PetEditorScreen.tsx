@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { MissingPetScreen } from './MissingPetScreen';
 import { PetFields } from '../components/PetFields';
 import { PetPhotoField } from '../components/PetPhotoField';
+import { PetSharingField } from '../components/PetSharingField';
 import { ReadOnlyBanner } from '../components/ReadOnlyBanner';
 import { usePetEditor } from '../hooks/usePetEditor';
 
@@ -28,6 +29,7 @@ export function PetEditorScreen({ route }: ScreenProps<'PetEditor'>): ReactEleme
       >
         {pet && <ReadOnlyBanner pet={pet} />}
         <PetPhotoField savedPhotoId={pet?.photoAttachmentId ?? null} isDisabled={isReadOnly} />
+        {!pet && <PetSharingField />}
         <PetFields isDisabled={isReadOnly} />
         {pet && <Button variant="destructiveText" icon={Trash} label={t('pets.delete')} onPress={confirmDeletion} />}
       </Screen>

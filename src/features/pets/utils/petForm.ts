@@ -18,6 +18,8 @@ export interface PetFormValues {
   vetName: string;
   vetPhone: string;
   notes: string;
+  /** Whether a new pet goes to the household. */
+  isShared: boolean;
   /** A new photo, null to remove the photo, or undefined to keep it. */
   photo?: PickedFile | null;
 }
@@ -34,7 +36,7 @@ export function createPetSchema(): AnyObjectSchema {
   });
 }
 
-export function createPetFormValues(pet: Pet | undefined): PetFormValues {
+export function createPetFormValues(pet: Pet | undefined, isShared: boolean): PetFormValues {
   return {
     name: pet?.name ?? '',
     species: pet?.species ?? null,
@@ -45,6 +47,7 @@ export function createPetFormValues(pet: Pet | undefined): PetFormValues {
     vetName: pet?.vetName ?? '',
     vetPhone: pet?.vetPhone ?? '',
     notes: pet?.notes ?? '',
+    isShared,
   };
 }
 

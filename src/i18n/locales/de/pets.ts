@@ -34,6 +34,14 @@ export const pets: typeof englishPets = {
   ageMonths_other: '{{count}} Monate',
   ageWeeks_one: '{{count}} Woche',
   ageWeeks_other: '{{count}} Wochen',
+  share: 'Mit dem Haushalt teilen',
+  sharedHint: 'Ein geteiltes Tier bleibt im Haushalt, wenn du ihn verlässt.',
+  personalHint: 'Nur du siehst dieses Tier. Du kannst es später teilen.',
+  restoring: {
+    title: 'Plum sucht deine Tiere',
+    message: 'Was du früher gespeichert hast, wird geladen.',
+    offlineMessage: 'Was du früher gespeichert hast, erscheint, sobald du verbunden bist.',
+  },
   choosePet: 'Tier',
   readOnly: {
     label: 'Nur lesen',

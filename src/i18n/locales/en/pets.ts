@@ -31,6 +31,14 @@ export const pets = {
   ageMonths_other: '{{count}} months',
   ageWeeks_one: '{{count}} week',
   ageWeeks_other: '{{count}} weeks',
+  share: 'Share with your household',
+  sharedHint: 'A shared pet stays with the household if you leave.',
+  personalHint: 'Only you see this pet. You can share it later.',
+  restoring: {
+    title: 'Looking for your pets',
+    message: 'Plum is fetching what you saved before.',
+    offlineMessage: 'What you saved before will appear when you’re connected.',
+  },
   choosePet: 'Pet',
   readOnly: {
     label: 'Read-only',
