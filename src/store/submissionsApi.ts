@@ -1,6 +1,5 @@
 import type { AppError } from '@/services/api/AppError';
 import {
-  countUnsentSubmissions,
   findSubmission,
   listSubmissions,
   type Submission,
@@ -62,10 +61,6 @@ const submissionsApi = baseApi.injectEndpoints({
       },
       providesTags: ['submission'],
     }),
-    countUnsentSubmissions: build.query<number, void>({
-      queryFn: createQueryFn((_argument, { database }) => countUnsentSubmissions(database)),
-      providesTags: ['submission'],
-    }),
     /** It has no tag, so that a status change never replaces an open form. */
     findEditedSubmission: build.query({ queryFn: createQueryFn(findEditedSubmission), keepUnusedDataFor: 0 }),
     /** Runs the queue. Its data is the outcome of the latest run, background retries included. */
@@ -86,7 +81,6 @@ const submissionsApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useCountUnsentSubmissionsQuery,
   useDiscardSubmissionMutation,
   useFindEditedSubmissionQuery,
   useGetSubmissionPhotoQuery,

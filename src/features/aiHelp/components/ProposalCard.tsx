@@ -14,10 +14,12 @@ import {
   ListRow,
   RowGroup,
   SegmentedControl,
+  useAnnouncement,
   useMutationFeedback,
 } from '@/components';
 import { joinDetails } from '@/domain/text';
 import { formatAllergy } from '@/i18n/allergens';
+import { playSuccessHaptic } from '@/services/haptics';
 import { createRecordId } from '@/services/ids';
 import { useDeleteAllergyMutation, useSaveAllergyMutation } from '@/store/allergiesApi';
 import { spacing, useAppTheme } from '@/theme';
@@ -41,10 +43,11 @@ export function ProposalCard({ petId, proposal, allergy, isSkipped, onSkipChange
   const [status, setStatus] = useState(proposal.status);
   const { allergenId, freeText, passage } = proposal;
   const allergen = formatAllergy(proposal);
+  useAnnouncement(allergy && t('allergies.saved', { allergen }));
 
-  function addAllergy(): Promise<boolean> {
-    const mutation = saveAllergy({ id, petId, allergenId, freeText, status, note: null });
-    return reportMutation(mutation, { message: t('allergies.saved', { allergen }) });
+  // The card shows the success itself, because a toast would cover the next card's buttons.
+  async function addAllergy(): Promise<void> {
+    if (await reportMutation(saveAllergy({ id, petId, allergenId, freeText, status, note: null }))) playSuccessHaptic();
   }
 
   async function undoDecision(): Promise<void> {

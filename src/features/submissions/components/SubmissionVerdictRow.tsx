@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Skeleton } from '@/components';
 import { joinDetails } from '@/domain/text';
-import { analyzeFood, computeVerdict, listCautions } from '@/domain/verdict';
-import { describeVerdict } from '@/features/products';
+import { analyzeFood } from '@/domain/verdict';
+import { describeFoodRow } from '@/features/scanHistory';
 import { buildFoodInput } from '@/services/database/products';
 import { usePetSelection } from '@/store/petHooks';
 import { useGetFoodSourcesQuery } from '@/store/productsApi';
@@ -27,11 +27,9 @@ export function SubmissionVerdictRow({ barcode }: { barcode: string }): ReactEle
   if (!sources) return <Skeleton height={sizes.row} />;
   if (!analysis) return <ListRow icon={ScanBarcode} title={t('submissions.list.showVerdict')} onPress={openResult} />;
 
-  const verdict = computeVerdict(analysis, selectedPet?.allergies ?? []);
-  const { icon, tone, title, label } = describeVerdict(verdict, selectedPet);
+  const { icon, tone, title } = describeFoodRow(analysis, selectedPet);
   const subtitle = joinDetails([
-    label,
-    listCautions(analysis, selectedPet?.species).length > 0 && t('submissions.list.hasCaution'),
+    selectedPet && t('submissions.list.forPet', { name: selectedPet.name }),
     sources.product?.status === 'pending' && t('submissions.list.notReviewed'),
   ]);
   return <ListRow icon={icon} tone={tone} title={title} subtitle={subtitle} onPress={openResult} />;

@@ -75,7 +75,7 @@ export const submissions: typeof englishSubmissions = {
     rateLimited: 'Du hast heute viel gesendet, danke! Der Rest folgt innerhalb eines Tages.',
     showVerdict: 'Ergebnis ansehen',
     notReviewed: 'noch nicht geprüft',
-    hasCaution: 'mit Warnhinweis',
+    forPet: 'Für {{name}}',
     correct: 'Korrigieren und senden',
     deleteTitle: '{{name}} löschen?',
     deleteMessage: 'Der Beitrag wurde nicht gesendet. Text und Foto gehen verloren.',

@@ -67,7 +67,7 @@ export const submissions = {
     rateLimited: 'You’ve sent a lot today, thank you! The rest goes out within a day.',
     showVerdict: 'See the verdict',
     notReviewed: 'not yet reviewed',
-    hasCaution: 'with a caution',
+    forPet: 'For {{name}}',
     correct: 'Correct and send again',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'It hasn’t been sent, so its text and photo will be gone.',
