@@ -70,6 +70,8 @@ afterEach(async () => {
 export async function launchApp(services = createTestServices(), initialState?: InitialState): Promise<RenderedApp> {
   if (runningStore) await flushUpdates();
   await closeApp();
+  // The whole app also renders on its own timers and background tasks, which no test can wrap in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const store = createAppStore(services);
   runningStore = store;
   render(
