@@ -15,6 +15,8 @@ test('paywall and purchase outcomes', async ({ app, t }) => {
     await app.captureScreenshot(`paywall-${outcome}`);
   }
 
+  await app.pressButton(t('common.done'));
+  await app.pressButton(t('home.addPet'));
   await app.page.route('**/subscriptions', (route) => route.abort(), { times: 1 });
   await app.page.evaluate(() => window.standIns.billing.setOutcome('succeed'));
   await app.pressButton(t('subscription.startTrial'));

@@ -2,7 +2,16 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, NavigationHeader, RowGroup, Screen, useConfirm, useMutationFeedback } from '@/components';
+import {
+  Banner,
+  Button,
+  NavigationHeader,
+  RowGroup,
+  Screen,
+  Section,
+  useConfirm,
+  useMutationFeedback,
+} from '@/components';
 import { useManageSubscription } from '@/features/subscription';
 import { deleteAccount } from '@/store/accountDataApi';
 import { useAccount, useAppDispatch } from '@/store/hooks';
@@ -52,9 +61,11 @@ export function AccountDeletionScreen(): ReactElement {
         action={isPro ? { label: t('subscription.manage'), onPress: manageSubscription } : undefined}
       />
       <DeletionSummary />
-      <RowGroup>
-        <ExportRow />
-      </RowGroup>
+      <Section title={t('account.deletion.export')}>
+        <RowGroup>
+          <ExportRow />
+        </RowGroup>
+      </Section>
     </Screen>
   );
 }

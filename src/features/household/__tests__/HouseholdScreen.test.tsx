@@ -7,15 +7,11 @@ import { buildHousehold, buildHouseholdMember, TEST_MEMBER } from '@dev/testing/
 import { buildAccount, buildPet, buildSyncFields } from '@dev/testing/builders';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { setIsConnected } from '@dev/testing/netInfoMock';
-import { flushUpdates, renderApp } from '@dev/testing/renderApp';
+import { pressButtons } from '@dev/testing/pressButtons';
+import { renderApp } from '@dev/testing/renderApp';
 
 const route = { name: 'Household' };
 const OTHER_MEMBER = buildHouseholdMember('Alex');
-
-async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
 
 /** The signed-in user has created a household on the fake server, and `memberNames` have joined it. */
 function renderAsCreator(memberNames = []) {

@@ -7,15 +7,11 @@ import { buildHousehold, buildHouseholdMember, TEST_MEMBER } from '@dev/testing/
 import { buildAccount, buildPet } from '@dev/testing/builders';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { setIsConnected } from '@dev/testing/netInfoMock';
+import { pressButtons } from '@dev/testing/pressButtons';
 import { flushUpdates, launchApp, renderApp } from '@dev/testing/renderApp';
 
 function renderPaywall(options = {}) {
   return renderApp({ route: { name: 'Paywall' }, ...options });
-}
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
 }
 
 function getIsPro(store) {
@@ -38,7 +34,7 @@ describe('PaywallScreen', () => {
     const purchase = jest.spyOn(services.billing, 'purchase');
 
     await user.press(await screen.findByRole('radio', { name: /Monthly/ }));
-    await pressButton(user, 'Start free trial');
+    await pressButtons(user, 'Start free trial');
 
     expect(purchase).toHaveBeenCalledWith('bowlwise_pro_monthly', TEST_MEMBER.id);
   });
@@ -46,7 +42,7 @@ describe('PaywallScreen', () => {
   it('finishes the purchase and closes once the server has granted Pro', async () => {
     const { user, services, store } = await renderPaywall();
 
-    await pressButton(user, 'Start free trial');
+    await pressButtons(user, 'Start free trial');
 
     expect(getIsPro(store)).toBe(true);
     expect(await services.billing.getEntitlement()).toMatchObject({ isFinished: true });
@@ -57,7 +53,7 @@ describe('PaywallScreen', () => {
     const { user, services } = await renderPaywall();
     jest.spyOn(services.billing, 'finishPurchase').mockRejectedValue(new Error('Service disconnected'));
 
-    await pressButton(user, 'Start free trial');
+    await pressButtons(user, 'Start free trial');
 
     expect(screen.getByText('Bowlwise Pro is active')).toBeOnTheScreen();
   });
@@ -79,7 +75,7 @@ describe('PaywallScreen', () => {
     const { user } = await renderPaywall({ services });
     await screen.findByText('Your store can’t be reached');
 
-    await pressButton(user, 'Try again');
+    await pressButtons(user, 'Try again');
 
     expect(screen.getByText('€24.99')).toBeOnTheScreen();
   });
@@ -92,7 +88,7 @@ describe('PaywallScreen', () => {
     const { user, services } = await renderPaywall();
     services.billing.setOutcome(outcome);
 
-    await pressButton(user, 'Start free trial');
+    await pressButtons(user, 'Start free trial');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -107,17 +103,26 @@ describe('PaywallScreen', () => {
     const handle = () => Promise.reject(new FakeProblem(status, code));
     services.server.overrideRoute({ method: 'post', path: '/subscriptions', handle });
 
-    await pressButton(user, 'Start free trial');
+    await pressButtons(user, 'Start free trial');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(await services.billing.getEntitlement()).toMatchObject({ isFinished: false });
+  });
+
+  it('offers no second purchase while one is pending', async () => {
+    const { user, services } = await renderPaywall();
+    services.billing.setOutcome('pending');
+
+    await pressButtons(user, 'Start free trial');
+
+    expect(screen.queryByText('Start free trial')).not.toBeOnTheScreen();
   });
 
   it('reports no success for a 200 without Pro', async () => {
     const { user, services } = await renderPaywall();
     services.server.overrideRoute({ method: 'post', path: '/subscriptions', handle: () => buildAccount() });
 
-    await pressButton(user, 'Start free trial');
+    await pressButtons(user, 'Start free trial');
 
     expect(screen.getByText('That subscription isn’t active')).toBeOnTheScreen();
   });
@@ -126,7 +131,7 @@ describe('PaywallScreen', () => {
     const { user, services, store } = await renderPaywall();
     await services.billing.purchase('bowlwise_pro_yearly', TEST_MEMBER.id);
 
-    await pressButton(user, 'Restore purchases');
+    await pressButtons(user, 'Restore purchases');
 
     expect(getIsPro(store)).toBe(true);
   });
@@ -134,7 +139,7 @@ describe('PaywallScreen', () => {
   it('says when there is nothing to restore', async () => {
     const { user } = await renderPaywall();
 
-    await pressButton(user, 'Restore purchases');
+    await pressButtons(user, 'Restore purchases');
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
@@ -161,7 +166,7 @@ describe('usePurchaseDelivery', () => {
   async function purchaseDuringOutage() {
     const app = await renderPaywall();
     app.services.server.setSwitches({ isOffline: true });
-    await pressButton(app.user, 'Start free trial');
+    await pressButtons(app.user, 'Start free trial');
     app.services.server.setSwitches({ isOffline: false });
     return app;
   }
@@ -196,7 +201,7 @@ describe('usePurchaseDelivery', () => {
   it('delivers a pending purchase when it completes', async () => {
     const { user, services } = await renderPaywall();
     services.billing.setOutcome('pending');
-    await pressButton(user, 'Start free trial');
+    await pressButtons(user, 'Start free trial');
 
     await act(async () => services.billing.completePendingPurchase());
 

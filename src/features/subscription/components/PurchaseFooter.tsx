@@ -13,10 +13,12 @@ import { formatOfferTerms } from '../utils/formatOffer';
 
 function PurchaseButton({ paywall }: { paywall: Paywall }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { selectedOffer, isStoreUnreachable, isBusy, outcome, reloadOffers, purchaseOffer } = paywall;
 
   if (isStoreUnreachable) return <Button icon={RotateCw} label={t('common.retry')} onPress={reloadOffers} />;
   if (!selectedOffer) return <Button isLoading label={t('subscription.loadingOffers')} onPress={reloadOffers} />;
+  if (outcome === 'pending') return <Button label={t('common.done')} onPress={navigation.goBack} />;
   if (outcome === 'undelivered' || outcome === 'rateLimited') {
     // The store returns the existing purchase without charging again.
     return <Button icon={RotateCw} label={t('common.retry')} onPress={() => purchaseOffer(selectedOffer)} />;

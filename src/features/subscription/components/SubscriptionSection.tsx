@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -26,7 +26,9 @@ export function SubscriptionSection(): ReactElement {
   const today = useToday();
   const { isPro, proExpiresAt } = useAccount();
   const manageSubscription = useManageSubscription();
-  const [restorePurchase, { data: outcome, isLoading: isRestoring }] = useRestorePurchaseMutation();
+  const [restorePurchase, { data: outcome, isLoading: isRestoring, reset }] = useRestorePurchaseMutation();
+  // The tab stays mounted, so the outcome would otherwise still show on a later visit.
+  useEffect(() => navigation.addListener('blur', reset), [navigation, reset]);
 
   function formatPlanStatus(): string {
     if (!isPro) return t('subscription.freeStatus');

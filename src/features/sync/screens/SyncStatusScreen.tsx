@@ -1,34 +1,40 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppRefreshControl, ErrorState, NavigationHeader, Screen, useListContentStyle } from '@/components';
+import { EmptyState, ErrorState, ListRow, NavigationHeader, RowGroup, Screen } from '@/components';
 import { getErrorMessage } from '@/services/api/getErrorMessage';
-import { useAppDispatch } from '@/store/hooks';
 import { useListRefusalsQuery } from '@/store/syncApi';
-import { runSync } from '@/store/syncThunks';
 
-import { RefusalCard } from '../components/RefusalCard';
-import { SyncOverview } from '../components/SyncOverview';
+import { RefusalList } from '../components/RefusalList';
+import { SyncButton } from '../components/SyncButton';
+import { useSyncSummary } from '../hooks/useSyncSummary';
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const contentStyle = useListContentStyle();
+  const { state, label, unsyncedLabel, icon, tone, mood } = useSyncSummary();
   const { data: refusals = [], error, refetch } = useListRefusalsQuery();
+  const header = <NavigationHeader title={t('sync.title')} />;
 
+  if (error) {
+    return (
+      <Screen header={header}>
+        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  if (refusals.length > 0) {
+    return (
+      <Screen layout="list" header={header}>
+        <RefusalList refusals={refusals} />
+      </Screen>
+    );
+  }
   return (
-    <Screen layout="list" header={<NavigationHeader title={t('sync.title')} />}>
-      <FlashList
-        data={refusals}
-        keyExtractor={({ type, record, code }) => `${type}/${record.id}/${code}`}
-        renderItem={({ item }) => <RefusalCard refusal={item} />}
-        ListHeaderComponent={
-          error ? <ErrorState message={getErrorMessage(error)} onRetry={refetch} /> : <SyncOverview />
-        }
-        refreshControl={<AppRefreshControl onRefresh={() => dispatch(runSync())} />}
-        contentContainerStyle={contentStyle}
-      />
+    <Screen header={header} footer={<SyncButton />}>
+      <EmptyState mood={mood} title={t(`sync.states.${state}.title`)} message={t(`sync.states.${state}.message`)} />
+      <RowGroup>
+        <ListRow icon={icon} tone={tone} title={label} subtitle={unsyncedLabel ?? t('sync.nothingUnsynced')} />
+      </RowGroup>
     </Screen>
   );
 }

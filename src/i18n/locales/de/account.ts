@@ -60,8 +60,8 @@ export const account: typeof englishAccount = {
       'Beim Abmelden wird gelöscht, was nur auf diesem Handy ist: {{items}}. Das lässt sich nicht rückgängig machen.',
     unsentConfirm: 'Trotzdem abmelden',
     unsentCancel: 'Angemeldet bleiben',
-    changes_one: '{{count}} Änderung oder Datei',
-    changes_other: '{{count}} Änderungen oder Dateien',
+    changes_one: '{{count}} Änderung',
+    changes_other: '{{count}} Änderungen',
     submissions_one: '{{count}} nicht gesendetes Produkt',
     submissions_other: '{{count}} nicht gesendete Produkte',
   },
@@ -79,6 +79,7 @@ export const account: typeof englishAccount = {
     sharedPetsHint: 'Dein Haushalt behält alle Einträge',
     products: 'Freigegebene Produkte',
     productsHint: 'Alle können sie weiter scannen. Dein Name steht nicht dabei.',
+    export: 'Bevor du gehst',
     action: 'Mein Konto löschen',
     confirmTitle: 'Konto löschen?',
     confirmMessage:

@@ -6,6 +6,7 @@ export const sync: typeof englishSync = {
   syncNow: 'Jetzt abgleichen',
   unsynced_one: '{{count}} Änderung nicht gesichert',
   unsynced_other: '{{count}} Änderungen nicht gesichert',
+  nothingUnsynced: 'Keine offenen Änderungen',
   states: {
     synced: {
       label: 'Gesichert',

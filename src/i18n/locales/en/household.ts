@@ -95,7 +95,7 @@ export const household = {
     creatorMessage:
       'The shared pets and their records stay with the household and are removed from your phone. {{name}} takes over, and needs Pro to invite people or edit more than two pets.',
     confirm: 'Leave',
-    unsyncedTitle: 'Not everything is backed up',
+    unsyncedTitle: 'Some changes aren’t backed up',
     unsyncedMessage_one: '{{count}} change is only on this phone. If it’s about a shared pet, leaving deletes it.',
     unsyncedMessage_other: '{{count}} changes are only on this phone. Leaving deletes those about shared pets.',
     unsyncedConfirm: 'Leave anyway',

@@ -1,8 +1,7 @@
 export const legal = {
   titles: { privacy: 'Privacy', terms: 'Terms of use' },
   summaries: {
-    privacy:
-      'Bowlwise keeps what you enter so that it can back it up and share it with your household. It shows no ads.',
+    privacy: 'Bowlwise stores your records to back them up and share them with your household. There are no ads.',
     terms: 'Bowlwise compares ingredient lists. The pack in your hand and your vet have the last word.',
   },
   privacy: {

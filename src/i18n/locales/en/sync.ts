@@ -4,6 +4,7 @@ export const sync = {
   syncNow: 'Sync now',
   unsynced_one: '{{count}} change only on this phone',
   unsynced_other: '{{count}} changes only on this phone',
+  nothingUnsynced: 'No changes left to send',
   states: {
     synced: {
       label: 'Synced',
