@@ -50,6 +50,7 @@ test('sync status', async ({ app, t }) => {
   await app.fillField(t('pets.name'), 'Mila Marshmallow');
   await app.pressButton(t('common.save'));
   await app.pressTab('Account');
+  await expect(app.getByText(t('pets.saved', { name: 'Mila Marshmallow' }))).toBeHidden();
   await app.pressRow(t('account.signOut.action'));
   await app.captureScreenshot('account-sign-out-unsynced');
   await app.pressButton(t('account.signOut.unsentCancel'));

@@ -51,7 +51,9 @@ export function AboutSection(): ReactElement {
           subtitle={t('account.dataCreditHint')}
           trailing={<ExternalLink size={TRAILING_ICON_SIZE} color={colors.onSurfaceVariant} />}
           hasChevron={false}
-          onPress={() => openURL(OPEN_DATA_URL)}
+          onPress={() =>
+            openURL(OPEN_DATA_URL).catch(() => showToast({ message: t('common.errorMessage'), tone: 'error' }))
+          }
         />
         <ListRow
           icon={Info}

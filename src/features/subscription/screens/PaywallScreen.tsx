@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, Screen } from '@/components';
 import { useAccount } from '@/store/hooks';
@@ -15,11 +16,15 @@ import { PurchaseFooter } from '../components/PurchaseFooter';
 import { useManageSubscription } from '../hooks/useManageSubscription';
 import { usePaywall } from '../hooks/usePaywall';
 
+/** In a shorter window the offers precede the features, so that the prices are visible without scrolling. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const { isPro } = useAccount();
   const paywall = usePaywall();
   const manageSubscription = useManageSubscription();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const reason = route.params?.reason;
   const reasonMessages = reason ? [t(`subscription.reasons.${reason}`)] : [];
 
@@ -39,8 +44,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           <PaywallHeader title={t('subscription.title')} messages={[...reasonMessages, t('subscription.tagline')]} />
         )}
         <HouseholdPlanBanner />
-        <ProFeatureList />
+        {isTallWindow && <ProFeatureList />}
         {!isPro && <OfferList paywall={paywall} />}
+        {!isTallWindow && <ProFeatureList />}
       </Screen>
     </AppThemeProvider>
   );

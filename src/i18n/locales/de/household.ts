@@ -57,7 +57,7 @@ export const household: typeof englishHousehold = {
   },
   full: { title: 'Volles Haus', message: 'Ein Haushalt hat Platz für vier Personen. Mehr können nicht beitreten.' },
   suspended: {
-    title: 'Einladungen pausieren',
+    title: 'Einladungen sind pausiert',
     message:
       '{{name}} leitet den Haushalt und hat kein Pro. Alle bleiben, und zwei geteilte Tiere bleiben bearbeitbar.',
     creatorMessage:
