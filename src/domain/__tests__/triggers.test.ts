@@ -15,6 +15,12 @@ function listRankedIds(meals) {
   return rankTriggers(meals, 'dog').triggers.map((trigger) => trigger.allergenId);
 }
 
+function addAllergens(meals, allergenIds, dayIndexes) {
+  return meals.map((meal) =>
+    dayIndexes.includes(meal.dayIndex) ? { ...meal, allergenIds: [...meal.allergenIds, ...allergenIds] } : meal,
+  );
+}
+
 describe('rankTriggers', () => {
   it('counts the reaction days and good days that follow an allergen', () => {
     expect(rankTriggers(buildMeals(), 'dog')).toMatchObject({
@@ -57,6 +63,65 @@ describe('rankTriggers', () => {
 
   it('lists a member in place of its group when both fit alike', () => {
     expect(listRankedIds(buildMeals({ treatIds: ['poultry', 'duck'] }))).toEqual(['duck']);
+  });
+
+  it('lists a group in place of its members when reactions follow each of them', () => {
+    const meals = addAllergens(
+      addAllergens(buildMeals({ treatIds: ['poultry'] }), ['duck'], [3, 20, 41]),
+      ['turkey'],
+      [12, 31],
+    );
+
+    expect(listRankedIds(meals)).toEqual(['poultry']);
+  });
+
+  it('lists a second member although its group fits better', () => {
+    const meals = addAllergens(buildMeals({ treatIds: ['gluten', 'wheat'] }), ['barley'], [3, 12, 20, 31]);
+
+    expect(listRankedIds(meals)).toEqual(['wheat', 'barley']);
+  });
+
+  it('does not name an allergen that is eaten every day', () => {
+    const meals = buildMeals({ treatIds: [] }).map((meal) => ({
+      ...meal,
+      allergenIds: ['beef'],
+      tolerance: meal.tolerance === 'bad' ? 'good' : 'bad',
+    }));
+
+    expect(listRankedIds(meals)).toEqual([]);
+  });
+
+  it('does not count the days of one flare as independent reactions', () => {
+    const reactionDayIndexes = [20, 21, 22, 23, 24];
+    const meals = addAllergens(buildMeals({ treatIds: [], reactionDayIndexes }), ['carrot'], reactionDayIndexes);
+
+    expect(listRankedIds(meals)).toEqual([]);
+  });
+
+  it.each([
+    ['beef', ['beef']],
+    ['carrot', []],
+  ])('weighs the prevalence of %s when only two reactions follow it', (allergenId, expectedIds) => {
+    const meals = addAllergens(buildMeals({ treatIds: [], reactionDayIndexes: [3, 20, 41] }), [allergenId], [3, 20]);
+
+    expect(listRankedIds(meals)).toEqual(expectedIds);
+  });
+
+  it('reports an inseparable allergen that is too rare to be listed itself', () => {
+    const meals = addAllergens(
+      buildMeals({ treatIds: [], reactionDayIndexes: [3, 20, 41] }),
+      ['beef', 'carrot'],
+      [3, 20],
+    );
+
+    expect(rankTriggers(meals, 'dog').triggers).toMatchObject([{ allergenId: 'beef', inseparableIds: ['carrot'] }]);
+  });
+
+  it('reports no group as inseparable beside its member', () => {
+    expect(rankTriggers(buildMeals({ treatIds: ['beef', 'poultry', 'duck'] }), 'dog').triggers).toMatchObject([
+      { allergenId: 'beef', inseparableIds: ['duck'] },
+      { allergenId: 'duck', inseparableIds: ['beef'] },
+    ]);
   });
 
   it.each([

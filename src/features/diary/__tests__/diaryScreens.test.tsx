@@ -188,6 +188,21 @@ describe('possible triggers', () => {
     expect(screen.getByText('Before 5 of 5 bad days')).toBeOnTheScreen();
   });
 
+  it('says which ingredients cannot be told apart, and calls none of them the likeliest', async () => {
+    await renderDiary({ diaryEntry: buildDiaryWithTrigger(petId, 'Chicken, cheese, carrot') }, { route });
+
+    expect(await screen.findByText('Always eaten on the same days: Dairy, Carrot')).toBeOnTheScreen();
+    expect(screen.queryByText('Most likely')).not.toBeOnTheScreen();
+  });
+
+  it('marks the likeliest trigger once the other ingredient was tolerated alone', async () => {
+    const cheeseEntry = buildDiaryEntry({ petId, date: getPastTimestamp(8), foodText: 'Cheese' });
+    await renderDiary({ diaryEntry: [...buildDiaryWithTrigger(petId, 'Chicken, cheese'), cheeseEntry] }, { route });
+
+    expect(await screen.findByText('Most likely')).toBeOnTheScreen();
+    expect(screen.queryByText('The diary can’t tell them apart.')).not.toBeOnTheScreen();
+  });
+
   it('adds a trigger as a suspected allergy', async () => {
     const { user, getSession } = await renderDiary({ diaryEntry: buildDiaryWithTrigger(petId, 'Cheese') }, { route });
 

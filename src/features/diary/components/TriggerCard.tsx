@@ -26,10 +26,11 @@ export function TriggerCard({ pet, trigger, ranking }: TriggerCardProps): ReactE
   const reportMutation = useMutationFeedback();
   const [saveAllergy] = useSaveAllergyMutation();
   const [allergyId] = useState(createRecordId);
-  const { allergenId, minDelayDays, maxDelayDays } = trigger;
+  const { allergenId, minDelayDays, maxDelayDays, inseparableIds } = trigger;
   const allergen = formatAllergen(allergenId);
   const isFirst = trigger === ranking.triggers[0];
-  const isLikeliest = isFirst && trigger.evidence > (ranking.triggers[1]?.evidence ?? Infinity);
+  const isTied = inseparableIds.length > 0;
+  const isLikeliest = isFirst && !isTied && ranking.triggers.length > 1;
   const isAdded = pet.allergies.some((allergy) => allergy.allergenId && coversAllergen(allergy.allergenId, allergenId));
 
   function addSuspectedAllergy(): Promise<boolean> {
@@ -75,6 +76,16 @@ export function TriggerCard({ pet, trigger, ranking }: TriggerCardProps): ReactE
         dayCount={trigger.goodDayCount}
         totalDayCount={ranking.goodDayCount}
       />
+      {isTied && (
+        <View>
+          <AppText variant="captionStrong">
+            {t('diary.triggers.tieTitle', { allergens: inseparableIds.map(formatAllergen).join(', ') })}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {t('diary.triggers.tieMessage')}
+          </AppText>
+        </View>
+      )}
       {isAdded && (
         <WrapRow>
           <Pill tone="primary" icon={Check} label={t('diary.triggers.added', { name: pet.name })} />

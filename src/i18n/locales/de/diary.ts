@@ -65,6 +65,8 @@ export const diary: typeof englishDiary = {
     delay: '{{minDelayDays}} bis {{maxDelayDays}} Tage davor gefressen',
     beforeReactionDays: 'Vor {{dayCount}} von {{total}} schlechten Tagen',
     beforeGoodDays: 'Vor {{dayCount}} von {{total}} guten Tagen',
+    tieTitle: 'Immer an denselben Tagen gefressen: {{allergens}}',
+    tieMessage: 'Das Tagebuch kann sie nicht unterscheiden.',
     add: 'Als Verdacht merken',
     addAllergen: 'Als Verdacht merken: {{allergen}}',
     added: 'In den Allergien von {{name}}',
@@ -83,6 +85,6 @@ export const diary: typeof englishDiary = {
       'Bei {{count}} Einträgen kennt Plum keine Zutat. Wähle dafür ein Produkt oder nenne die Zutaten.',
     methodTitle: 'So funktioniert es',
     method:
-      'Plum liest die letzten {{dayCount}} Tage des Tagebuchs. Ein Tag mit einem mäßigen oder schlechten Eintrag zählt als schlecht. Zutaten, die es immer zusammen gab, lassen sich nicht trennen; dann steht das häufigere Allergen oben. Sprich mit deiner Tierarztpraxis, bevor du das Futter umstellst.',
+      'Plum liest die letzten {{dayCount}} Tage des Tagebuchs. Ein Tag mit einem mäßigen oder schlechten Eintrag zählt als schlecht. Passen Zutaten ähnlich gut, steht das häufigere Allergen oben. Sprich mit deiner Tierarztpraxis, bevor du das Futter umstellst.',
   },
 };

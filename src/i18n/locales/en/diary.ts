@@ -62,6 +62,8 @@ export const diary = {
     delay: 'Eaten {{minDelayDays}} to {{maxDelayDays}} days earlier',
     beforeReactionDays: 'Before {{dayCount}} of {{total}} bad days',
     beforeGoodDays: 'Before {{dayCount}} of {{total}} good days',
+    tieTitle: 'Always eaten on the same days: {{allergens}}',
+    tieMessage: 'The diary can’t tell them apart.',
     add: 'Add as suspected',
     addAllergen: 'Add as suspected: {{allergen}}',
     added: 'In {{name}}’s allergies',
@@ -80,6 +82,6 @@ export const diary = {
       'Plum knows no ingredient of {{count}} entries. Choose a product for them, or name what was in them.',
     methodTitle: 'How this works',
     method:
-      'Plum reads the last {{dayCount}} days of the diary. A day with a mild or bad entry counts as bad. Ingredients that are always eaten together can’t be told apart, so the commoner allergen comes first. Talk to your vet before changing the food.',
+      'Plum reads the last {{dayCount}} days of the diary. A day with a mild or bad entry counts as bad. When ingredients fit about equally well, the commoner allergen comes first. Talk to your vet before changing the food.',
   },
 };
