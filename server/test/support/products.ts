@@ -6,6 +6,8 @@ import type { Submission } from '../../src/modules/submissions/schemas.js';
 import { createSignedInClient, type SignedInClient } from './clients.js';
 import { database } from './database.js';
 
+export const JPEG = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');
+
 let barcodeCount = 0;
 
 export function createUniqueBarcode() {
@@ -34,6 +36,10 @@ export function buildSubmission(overrides: object = {}) {
 
 export async function submitProduct(client: SignedInClient, overrides: object = {}): Promise<Submission> {
   return (await client.post('/products').send(buildSubmission(overrides)).expect(201)).body;
+}
+
+export function uploadPhoto(client: SignedInClient, submissionId: string, content: Buffer) {
+  return client.put(`/submissions/${submissionId}/photo`).type('image/jpeg').send(content);
 }
 
 /** Sends the decision as a new moderator. */

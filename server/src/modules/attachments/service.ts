@@ -1,17 +1,14 @@
-import { and, eq, inArray, isNull, sql, sum, type SQL } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../database/client.js';
 import { HttpError } from '../../http/HttpError.js';
 import type { Download } from '../../http/route.js';
 import { loadRecordAccess, type RecordAccess } from '../records/service.js';
 import { attachmentMimeType, attachments } from '../records/tables.js';
+import { detectMimeType } from '../storage/mimeType.js';
+import { assertStorageAvailable } from '../storage/quota.js';
 import { runInLockedScope } from '../sync/scopeLock.js';
 import { issueTimestamp } from '../sync/timestamps.js';
 import { attachmentContents } from './tables.js';
-
-const MAX_STORAGE_BYTES = 1024 ** 3;
-
-type AttachmentMimeType = (typeof attachmentMimeType.enumValues)[number];
 
 function matchLiveAttachments(access: RecordAccess, ids: string[]): SQL | undefined {
   return and(
@@ -25,26 +22,6 @@ function matchContents(access: RecordAccess, ids: string[]): SQL | undefined {
   return and(inArray(attachmentContents.petId, access.livePetIds), inArray(attachmentContents.attachmentId, ids));
 }
 
-async function detectMimeType(content: Buffer): Promise<AttachmentMimeType> {
-  const fileType = await fileTypeFromBuffer(content);
-  const mimeType = attachmentMimeType.enumValues.find((allowedType) => allowedType === fileType?.mime);
-  if (!mimeType) {
-    throw new HttpError(415, 'unsupported_media_type', `Content type ${fileType?.mime} is not JPEG, PNG or PDF`);
-  }
-  return mimeType;
-}
-
-async function assertStorageAvailable(transaction: Transaction, userId: string, byteCount: number): Promise<void> {
-  // octet_length reads the stored length, not the content.
-  const [usage] = await transaction
-    .select({ byteCount: sum(sql`octet_length(${attachmentContents.content})`) })
-    .from(attachmentContents)
-    .where(eq(attachmentContents.uploaderId, userId));
-  if (Number(usage?.byteCount ?? 0) + byteCount > MAX_STORAGE_BYTES) {
-    throw new HttpError(413, 'storage_full', `User ${userId} would exceed ${MAX_STORAGE_BYTES} bytes of attachments`);
-  }
-}
-
 /** Content is immutable: a repeated upload succeeds and changes nothing. */
 export async function storeAttachmentContent(
   database: Database,
@@ -52,7 +29,7 @@ export async function storeAttachmentContent(
   attachmentId: string,
   content: Buffer,
 ): Promise<void> {
-  const mimeType = await detectMimeType(content);
+  const mimeType = await detectMimeType(content, attachmentMimeType.enumValues);
   await runInLockedScope(database, userId, async (scope) => {
     const { transaction } = scope;
     const access = await loadRecordAccess(transaction, scope.user);

@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
 import type { Database } from '../../database/client.js';
 import { HttpError } from '../../http/HttpError.js';
 import type { Download } from '../../http/route.js';
 import type { SessionUser } from '../auth/sessions.js';
+import { detectMimeType } from '../storage/mimeType.js';
 import { assertStorageAvailable } from '../storage/quota.js';
 import { users } from '../users/tables.js';
 import { submissionPhotos, submissions } from './tables.js';
@@ -17,10 +17,7 @@ export async function savePhoto(
   submissionId: string,
   content: Buffer,
 ): Promise<void> {
-  const contentType = (await fileTypeFromBuffer(content))?.mime;
-  if (!contentType || !PHOTO_CONTENT_TYPES.includes(contentType)) {
-    throw new HttpError(415, 'unsupported_media_type', 'The content is neither JPEG nor PNG');
-  }
+  const contentType = await detectMimeType(content, PHOTO_CONTENT_TYPES);
 
   await database.transaction(async (transaction) => {
     await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
@@ -32,11 +29,14 @@ export async function savePhoto(
     if (!submission) {
       throw new HttpError(404, 'submission_not_found', `User ${userId} has no submission ${submissionId}`);
     }
+    const isPhoto = eq(submissionPhotos.submissionId, submissionId);
     if (submission.status === 'pending') {
-      await transaction.delete(submissionPhotos).where(eq(submissionPhotos.submissionId, submissionId));
+      await transaction.delete(submissionPhotos).where(isPhoto);
+    } else if ((await transaction.$count(submissionPhotos, isPhoto)) > 0) {
+      return;
     }
     await assertStorageAvailable(transaction, userId, content.length);
-    await transaction.insert(submissionPhotos).values({ submissionId, contentType, content }).onConflictDoNothing();
+    await transaction.insert(submissionPhotos).values({ submissionId, contentType, content });
   });
 }
 
