@@ -25,14 +25,16 @@ export async function runServer(
   { config, database, logger, clock }: AppDependencies,
   onListening: (port: number) => void,
 ): Promise<void> {
+  // The first run is at startup, because an instance may be replaced before the interval elapses.
+  await deleteExpiredRows(database, clock.now());
+  const cleanupTimer = setInterval(() => {
+    deleteExpiredRows(database, clock.now()).catch((error: unknown) => logger.error({ err: error }, 'Cleanup failed'));
+  }, HOUR_MS);
+
   const shutdownSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   const server = createServer(app).listen(config.PORT);
   await once(server, 'listening');
   onListening((server.address() as AddressInfo).port);
-
-  const cleanupTimer = setInterval(() => {
-    deleteExpiredRows(database, clock.now()).catch((error: unknown) => logger.error({ err: error }, 'Cleanup failed'));
-  }, HOUR_MS);
 
   logger.info({ signal: await shutdownSignal }, 'Shutting down');
   clearInterval(cleanupTimer);

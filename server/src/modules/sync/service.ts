@@ -2,11 +2,11 @@ import type { AppDependencies } from '../../dependencies.js';
 import { findMissingContentIds } from '../attachments/service.js';
 import { findReadOnlyPetIds } from '../records/petLimit.js';
 import { findForeignPetIds, loadRecordAccess } from '../records/service.js';
+import { isCursorStored, saveCursor } from './cursors.js';
 import { EMPTY_PAGE, pullRecords } from './pull.js';
 import { collectIds, pushRecords } from './push.js';
 import type { SyncRequest, SyncResponse } from './schemas.js';
 import { runInLockedScope, type LockedScope } from './scopeLock.js';
-import { isIssuedTimestamp, issueTimestamp } from './timestamps.js';
 
 const EPOCH = new Date(0);
 
@@ -14,11 +14,12 @@ async function exchangeRecords(
   scope: LockedScope,
   request: SyncRequest,
   readOnlyPetIds: string[],
+  now: Date,
 ): Promise<Omit<SyncResponse, 'readOnlyPetIds'>> {
   const { transaction, user, household } = scope;
   const householdJoinedAt = user.householdJoinedAt?.toISOString() ?? null;
   const requestedSince = request.since === null ? undefined : new Date(request.since);
-  const isFullPushRequired = requestedSince !== undefined && !(await isIssuedTimestamp(transaction, requestedSince));
+  const isFullPushRequired = requestedSince !== undefined && !(await isCursorStored(scope, requestedSince));
   const since = isFullPushRequired || request.householdJoinedAt !== householdJoinedAt ? undefined : requestedSince;
 
   const results = await pushRecords(scope, request.records, readOnlyPetIds);
@@ -27,8 +28,8 @@ async function exchangeRecords(
   const { syncedAt } = household ?? user;
   const isUnchanged = results.length === 0 && since !== undefined && since >= syncedAt;
   const page = isUnchanged ? EMPTY_PAGE : await pullRecords(transaction, access, since ?? EPOCH);
-  // A new user's row holds the epoch, which was never issued.
-  const nextSince = page.lastTimestamp ?? (syncedAt > EPOCH ? syncedAt : await issueTimestamp(scope));
+  const nextSince = page.lastTimestamp ?? syncedAt;
+  await saveCursor(scope, nextSince, now);
 
   const revokedPetIds = await findForeignPetIds(transaction, access, request.knownPetIds);
   const existingPetIds = new Set([...access.petIds, ...revokedPetIds]);
@@ -55,7 +56,7 @@ export async function syncRecords(
   // stored with the records that accompany it, and is read-only from then on.
   const previousReadOnlyPetIds = request.records.length > 0 ? await findReadOnlyPetIds(dependencies, userId) : [];
   const response = await runInLockedScope(dependencies.database, userId, (scope) =>
-    exchangeRecords(scope, request, previousReadOnlyPetIds),
+    exchangeRecords(scope, request, previousReadOnlyPetIds, dependencies.clock.now()),
   );
   return { ...response, readOnlyPetIds: await findReadOnlyPetIds(dependencies, userId) };
 }

@@ -1,10 +1,16 @@
-import { index, pgTable } from 'drizzle-orm/pg-core';
+import { pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns.js';
+import { users } from '../users/tables.js';
 
-/**
- * Every issued sync timestamp. A `since` that is missing here was lost in a restore from backup.
- * The index is not unique, because two scopes can issue the same value.
- */
-export const issuedTimestamps = pgTable('issued_timestamps', { value: timestamptz().notNull() }, (table) => [
-  index('issued_timestamps_value_index').on(table.value),
-]);
+/** Each `since` that was returned to a user. One that is missing here has expired or was lost in a restore. */
+export const syncCursors = pgTable(
+  'sync_cursors',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    since: timestamptz().notNull(),
+    expiresAt: timestamptz().notNull(),
+  },
+  (table) => [primaryKey({ name: 'sync_cursors_pkey', columns: [table.userId, table.since] })],
+);

@@ -5,7 +5,6 @@ import { PET_RECORD_TYPES, PET_TYPE } from '../records/recordTypes.js';
 import { users } from '../users/tables.js';
 import { MAX_PUSH_RECORD_COUNT } from './schemas.js';
 import type { LockedScope } from './scopeLock.js';
-import { issuedTimestamps } from './tables.js';
 
 /**
  * Returns a timestamp greater than each one issued for `scope` before. The scope's lock is held to commit, so
@@ -22,12 +21,7 @@ export async function issueTimestamp({ transaction, user, household }: LockedSco
   if (!row) {
     throw new Error(`The locked row ${ownerId} does not exist`);
   }
-  await transaction.insert(issuedTimestamps).values(row);
   return row.value;
-}
-
-export async function isIssuedTimestamp(transaction: Transaction, timestamp: Date): Promise<boolean> {
-  return (await transaction.$count(issuedTimestamps, eq(issuedTimestamps.value, timestamp))) > 0;
 }
 
 /** Makes every phone pull the pets and their records again. Batches bound the rows that share a timestamp. */
