@@ -3,7 +3,7 @@ import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createSmtpMailer } from '../../src/modules/auth/mailer.js';
-import { createTestApp, createTestConfig } from '../support/app.js';
+import { createRecordingLogger, createTestApp, createTestConfig } from '../support/app.js';
 import { createAnonymousClient } from '../support/clients.js';
 
 const CODE_PATTERN = /\d{6}/;
@@ -29,7 +29,9 @@ async function createClientWithSmtpServer(options: SMTPServerOptions = {}) {
 
   const { port } = smtpServer.server.address() as AddressInfo;
   const config = createTestConfig({ SMTP_URL: `smtp://bowlwise:p%40ss@127.0.0.1:${port}` });
-  return { messages, client: await createAnonymousClient(createTestApp({ mailer: createSmtpMailer(config) })) };
+  const { lines: logLines, logger } = createRecordingLogger();
+  const client = await createAnonymousClient(createTestApp({ mailer: createSmtpMailer(config), logger }));
+  return { messages, logLines, client };
 }
 
 describe('sign-in over SMTP', () => {
@@ -72,5 +74,18 @@ describe('sign-in over SMTP', () => {
     const response = await client.post('/auth/code').send({ email: 'kim@bowlwise.test' });
 
     expect(response.body).toMatchObject({ status: 503, code: 'mail_unavailable' });
+  });
+
+  it('logs a refusal without the address and the code', async () => {
+    const { client, logLines } = await createClientWithSmtpServer({
+      onData: (stream, _session, callback) => {
+        simpleParser(stream, (_error, { subject }) => callback(new Error(`Spam for lee@bowlwise.test: ${subject}`)));
+      },
+    });
+
+    await client.post('/auth/code').send({ email: 'lee@bowlwise.test' });
+
+    expect(logLines[0]).toContain('Spam for [email]: [code] is your Bowlwise code');
+    expect(logLines[0]).not.toContain('lee@');
   });
 });

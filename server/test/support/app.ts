@@ -1,8 +1,8 @@
-import { pino } from 'pino';
 import { fakeStoreVerifier } from '../../dev/fakeStoreVerifier.js';
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import type { AppDependencies } from '../../src/dependencies.js';
+import { createLogger } from '../../src/logger.js';
 import { database, databaseUrl } from './database.js';
 
 /** A clock that stands still until the test advances it. */
@@ -14,6 +14,11 @@ export function createTestClock(startTime = new Date()) {
       timeMs += durationMs;
     },
   };
+}
+
+export function createRecordingLogger() {
+  const lines: string[] = [];
+  return { lines, logger: createLogger('debug', { write: (line) => lines.push(line) }) };
 }
 
 export function createTestConfig(environment: NodeJS.ProcessEnv = {}) {
@@ -29,7 +34,7 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
   return {
     config: createTestConfig(),
     database,
-    logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
+    logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     clock: { now: () => new Date() },
     mailer: { sendSignInCode: () => Promise.resolve() },
     openDataClient: { fetchProduct: () => Promise.resolve(undefined) },

@@ -43,7 +43,9 @@ export async function sendSignInCode(
 
   try {
     await mailer.sendSignInCode(email, code, language);
-  } catch (cause) {
+  } catch (error) {
+    // The cause is logged, and an SMTP reply can quote the recipient and the subject.
+    const cause = new Error(String(error).replaceAll(email, '[email]').replaceAll(code, '[code]'));
     throw new HttpError(503, 'mail_unavailable', 'The SMTP server did not accept the message', { cause });
   }
 }
