@@ -5,6 +5,7 @@ import { RECORD_TYPES } from '../src/modules/records/recordTypes.js';
 import { addMember, createHousehold, deleteMember } from './households/householdBuilders.js';
 import { createSignedInClient } from './support/clients.js';
 import { database } from './support/database.js';
+import { submitProduct } from './support/products.js';
 import { PET_TYPE_NAMES } from './sync/recordBuilders.js';
 import {
   downloadContent,
@@ -14,6 +15,17 @@ import {
   pushRecordSet,
   uploadContent,
 } from './sync/syncRequests.js';
+
+/** Returns the rows of every table as text. */
+async function dumpDatabase() {
+  const { rows } = await database.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public'`,
+  );
+  const results = await Promise.all(
+    rows.map(({ name }) => database.execute(sql`select * from ${sql.identifier(name)}`)),
+  );
+  return JSON.stringify(results.map((result) => result.rows));
+}
 
 it('ends the session', async () => {
   const client = await createSignedInClient();
@@ -31,6 +43,20 @@ it.each(RECORD_TYPES)('deletes the personal $name records', async ({ table }) =>
   await client.delete('/me');
 
   expect(await database.$count(table)).toBe(initialCount);
+});
+
+it.each(['id', 'email'] as const)("leaves the user's %s in no table", async (field) => {
+  const household = await createHousehold();
+  await addMember(household);
+  const { creator, recordSet } = household;
+  await uploadContent(creator, recordSet.attachment).expect(204);
+  await submitProduct(creator);
+  await creator.post('/auth/code').send({ email: creator.user.email }).expect(204);
+  await creator.post('/subscriptions').send({ store: 'apple', purchaseId: 'fake.store-account.0' }).expect(200);
+
+  await creator.delete('/me').expect(204);
+
+  expect(await dumpDatabase()).not.toContain(creator.user[field]);
 });
 
 it('is blocked by no foreign key other than those that it clears', async () => {

@@ -1,10 +1,9 @@
-import { sql } from 'drizzle-orm';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import type { CataloguePage } from '../../src/modules/catalogue/schemas.js';
 import { catalogueChanges } from '../../src/modules/catalogue/tables.js';
 import { publishCommunityProduct } from '../../src/modules/products/service.js';
 import { createSignedInClient } from '../support/clients.js';
-import { database } from '../support/database.js';
+import { database, waitForBlockedQuery } from '../support/database.js';
 import { buildSubmission, decideSubmission, storeOpenDataProduct, submitProduct } from '../support/products.js';
 
 const client = await createSignedInClient();
@@ -15,13 +14,6 @@ async function getPage(query: object = {}): Promise<CataloguePage> {
 
 function listBarcodes(...pages: CataloguePage[]) {
   return pages.flatMap(({ products }) => products.map(({ barcode }) => barcode));
-}
-
-async function isWriterBlocked() {
-  const { rows } = await database.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rows.length > 0;
 }
 
 beforeEach(async () => {
@@ -102,7 +94,7 @@ describe('GET /catalogue', () => {
     const { firstPage, laterWrite } = await database.transaction(async (transaction) => {
       await publishCommunityProduct(transaction, earlierProduct);
       const laterWrite = storeOpenDataProduct();
-      await vi.waitUntil(isWriterBlocked, 10_000);
+      await waitForBlockedQuery();
       return { firstPage: await getPage(), laterWrite };
     });
     const laterBarcode = await laterWrite;

@@ -1,6 +1,8 @@
-import { afterAll, inject } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterAll, inject, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databaseAdministration.js';
 import { closeDatabase, createDatabase } from '../../src/database/client.js';
+import { TEST_TIMEOUT_MS } from './timeouts.js';
 
 const POOL_SIZE = 6;
 
@@ -13,3 +15,9 @@ afterAll(async () => {
   await closeDatabase(database);
   await dropDatabase(databaseUrl);
 });
+
+/** Resolves when a query on this file's database waits for a lock. */
+export async function waitForBlockedQuery() {
+  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await vi.waitUntil(async () => (await database.execute(query)).rows.length > 0, TEST_TIMEOUT_MS);
+}

@@ -9,7 +9,7 @@ import { runInLockedScope } from '../sync/scopeLock.js';
 import { users } from '../users/tables.js';
 
 export async function deleteAccount(database: Database, userId: string): Promise<void> {
-  await runInLockedScope(database, userId, async ({ transaction, user, household }) => {
+  const email = await runInLockedScope(database, userId, async ({ transaction, user, household }) => {
     if (household) {
       const remainingMembers = await detachMember(transaction, household, userId);
       if (remainingMembers.length === 0) {
@@ -18,8 +18,10 @@ export async function deleteAccount(database: Database, userId: string): Promise
       }
     }
     await erasePets(transaction, eq(pets.userId, userId));
-    await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
     // Foreign keys delete or anonymize every other row that names the user.
     await transaction.delete(users).where(eq(users.id, userId));
+    return user.email;
   });
+  // A sign-in locks its code before the user, so deleting the code under the user's lock could deadlock.
+  await database.delete(signInCodes).where(eq(signInCodes.email, email));
 }

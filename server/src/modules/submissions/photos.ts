@@ -5,7 +5,7 @@ import type { Download } from '../../http/route.js';
 import type { SessionUser } from '../auth/sessions.js';
 import { detectMimeType } from '../storage/mimeType.js';
 import { assertStorageAvailable } from '../storage/quota.js';
-import { users } from '../users/tables.js';
+import { lockUser } from '../users/locks.js';
 import { submissionPhotos, submissions } from './tables.js';
 
 const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'];
@@ -20,7 +20,7 @@ export async function savePhoto(
   const contentType = await detectMimeType(content, PHOTO_CONTENT_TYPES);
 
   await database.transaction(async (transaction) => {
-    await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+    await lockUser(transaction, userId);
     const [submission] = await transaction
       .select({ status: submissions.status })
       .from(submissions)

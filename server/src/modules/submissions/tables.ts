@@ -32,6 +32,7 @@ export const submissions = pgTable(
       .on(table.barcode)
       .where(sql`status = 'pending'`),
     index('submissions_submitted_by_index').on(table.submittedBy, table.createdAt),
+    index('submissions_decided_by_index').on(table.decidedBy),
     check('submissions_reject_reason_check', sql`(status = 'rejected') = (reject_reason is not null)`),
   ],
 );

@@ -1,6 +1,7 @@
 import { and, eq, inArray, lte, max, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database, Transaction } from '../../database/client.js';
+import { lockUsers } from '../users/locks.js';
 import { users } from '../users/tables.js';
 import { computeNextCheckTime, computeRetryTime } from './checkSchedule.js';
 import type { StoreSubscription } from './storeVerifier.js';
@@ -23,18 +24,6 @@ async function lockSubscription(transaction: Transaction, key: SubscriptionKey):
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
   const [row] = await transaction.select().from(subscriptions).where(matchKey(key));
   return row;
-}
-
-/** Locks the users that exist among `userIds`, and returns their ids in the given order. */
-async function lockUsers(transaction: Transaction, userIds: (string | undefined)[]): Promise<string[]> {
-  const definedIds = [...new Set(userIds)].filter((userId) => userId !== undefined);
-  const rows = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, definedIds))
-    .orderBy(users.id)
-    .for('no key update');
-  return definedIds.filter((userId) => rows.some(({ id }) => id === userId));
 }
 
 /** Derives `isPro` and `proExpiresAt` from the user's subscriptions. The caller holds the user's row lock. */
@@ -87,7 +76,9 @@ export function saveSubscription(
     const previousOwnerIds = [storedRow?.userId, replacedRow?.userId].filter((userId) => userId !== undefined);
 
     // The owner is the first of these accounts that exists, so deleting an account makes its purchase restorable.
-    const [ownerId] = await lockUsers(transaction, [buyerId, ...previousOwnerIds, requesterId]);
+    const candidateIds = [buyerId, ...previousOwnerIds, requesterId].filter((userId) => userId !== undefined);
+    const existingUsers = await lockUsers(transaction, inArray(users.id, candidateIds));
+    const ownerId = candidateIds.find((userId) => existingUsers.some(({ id }) => id === userId));
     if (!ownerId) {
       return undefined;
     }
@@ -115,7 +106,7 @@ export async function endSubscription(database: Database, key: SubscriptionKey, 
     if (!storedRow || storedRow.checkedAt > checkedAt) {
       return;
     }
-    await lockUsers(transaction, [storedRow.userId]);
+    await lockUsers(transaction, eq(users.id, storedRow.userId));
     await transaction
       .update(subscriptions)
       .set({ activeUntil: null, nextCheckAt: null, checkedAt })

@@ -1,23 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../database/client.js';
-import { HttpError } from '../../http/HttpError.js';
 import { households, type HouseholdRow } from '../households/tables.js';
+import { lockUser } from '../users/locks.js';
 import { users, type User } from '../users/tables.js';
 
-/** A transaction that holds the row locks of a user and of that user's household. */
+/** A transaction that holds the row locks of a user, the user's household and its members. */
 export interface LockedScope {
   transaction: Transaction;
   user: User;
   household: HouseholdRow | undefined;
-}
-
-/** To prevent deadlocks, a transaction that also locks a household must lock the household first. */
-export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
-  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
-  if (!user) {
-    throw new HttpError(401, 'unauthorized', `User ${userId} was deleted`);
-  }
-  return user;
 }
 
 async function lockHouseholdOfUser(transaction: Transaction, userId: string): Promise<HouseholdRow | undefined> {
@@ -38,7 +29,7 @@ export async function runInLockedScope<Result>(
 ): Promise<Result> {
   const outcome = await database.transaction(async (transaction) => {
     const household = await lockHouseholdOfUser(transaction, userId);
-    const user = await lockUser(transaction, userId);
+    const user = await lockUser(transaction, userId, household?.id);
     // The membership changed between the two locks. Locking the new household now would break the lock order.
     if (user.householdId !== (household?.id ?? null)) {
       return undefined;
