@@ -61,7 +61,7 @@ describe('PATCH /me', () => {
     ['householdId', '8d0e8a7e-1f5b-4f0c-9d0a-111111111111'],
     ['displayName', ' '],
     ['displayName', 'a'.repeat(61)],
-    ['displayName', 'a\0b'],
+    ['displayName', '\0'],
     ['phoneNumber', '1'.repeat(41)],
   ])('returns 400 naming %s for the value %j', async (field, value) => {
     const client = await createSignedInClient();

@@ -73,6 +73,15 @@ describe('POST /products', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'submission_id_conflict' });
   });
 
+  it.each([
+    ['U+0000', 'Ter\0rine'],
+    ['an unpaired surrogate', 'Terrine \ud83d'],
+  ])('removes %s from the text', async (_character, name) => {
+    const submission = await submitProduct(await createSignedInClient(), { name });
+
+    expect(submission.name).toBe('Terrine');
+  });
+
   it('ignores a status in the request', async () => {
     const submission = await submitProduct(await createSignedInClient(), { status: 'approved' });
 

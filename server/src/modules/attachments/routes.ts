@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, downloadSchema, uploadSchema, type Route } from '../../http/route.js';
-import { idSchema } from '../records/fieldSchemas.js';
+import { idSchema } from '../../http/schemas.js';
 import { loadAttachmentContent, storeAttachmentContent } from './service.js';
 
 const attachmentParamsSchema = z.object({ id: idSchema });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../records/fieldSchemas.js';
+import { idSchema } from '../../http/schemas.js';
 
 const INVITE_CODE_SEPARATOR_PATTERN = /[^A-Z0-9]/g;
 const MAX_TYPED_INVITE_CODE_LENGTH = 40;

@@ -1,17 +1,11 @@
 import { z } from 'zod';
-import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from '../../http/schemas.js';
+import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH, untrimmedTextSchema } from '../../http/schemas.js';
 
-/** U+0000 and unpaired surrogates, which a PostgreSQL text column cannot store. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/gu;
 const BARCODE_PATTERN = /^\d{8,14}$/;
 
-/** Unstorable characters are removed, not refused: they are invisible, so the user could not correct the record. */
-export const recordTextSchema = z.string().overwrite((text) => text.replace(UNSTORABLE_CHARACTER_PATTERN, ''));
-export const lineSchema = recordTextSchema.max(MAX_LINE_LENGTH);
-export const noteSchema = recordTextSchema.max(MAX_NOTE_LENGTH);
+export const lineSchema = untrimmedTextSchema.max(MAX_LINE_LENGTH);
+export const noteSchema = untrimmedTextSchema.max(MAX_NOTE_LENGTH);
 
-/** A UUID of any version, in the lower case in which PostgreSQL returns it. */
-export const idSchema = z.uuid().toLowerCase();
 export const recordBarcodeSchema = z.string().regex(BARCODE_PATTERN);
 
 // ISO 8601 allows the year 0000, which PostgreSQL rejects.

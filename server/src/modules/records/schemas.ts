@@ -1,14 +1,12 @@
 import { z } from 'zod';
-import { MAX_DOCUMENT_LENGTH } from '../../http/schemas.js';
+import { idSchema, MAX_DOCUMENT_LENGTH, untrimmedTextSchema } from '../../http/schemas.js';
 import {
-  idSchema,
   lineSchema,
   localDateSchema,
   localDateTimeSchema,
   localTimeSchema,
   noteSchema,
   recordBarcodeSchema,
-  recordTextSchema,
   timestampSchema,
 } from './fieldSchemas.js';
 import {
@@ -55,7 +53,7 @@ export const petSchema = z
   .object({
     ...syncFields,
     ownerScope: ownerScopeSchema,
-    name: recordTextSchema.min(1).max(MAX_PET_NAME_LENGTH),
+    name: untrimmedTextSchema.min(1).max(MAX_PET_NAME_LENGTH),
     species: z.enum(petSpecies.enumValues),
     birthDate: localDateSchema.nullable(),
     sex: z.enum(petSex.enumValues).nullable(),
@@ -188,7 +186,7 @@ export const personalFoodSchema = z
     ...syncFields,
     name: lineSchema,
     barcode: recordBarcodeSchema.nullable(),
-    ingredientsText: recordTextSchema.max(MAX_DOCUMENT_LENGTH),
+    ingredientsText: untrimmedTextSchema.max(MAX_DOCUMENT_LENGTH),
   })
   .meta({ id: 'PersonalFood', description: 'A food saved from an ingredient list. It belongs to the user.' });
 

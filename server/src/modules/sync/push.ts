@@ -1,7 +1,7 @@
 import { and, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.js';
+import { idSchema } from '../../http/schemas.js';
 import { deleteAttachmentContents } from '../attachments/service.js';
-import { idSchema } from '../records/fieldSchemas.js';
 import { PET_TYPE, RECORD_TYPES, type RecordFields, type RecordType } from '../records/recordTypes.js';
 import {
   deletePetRecords,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../records/fieldSchemas.js';
+import { idSchema } from '../../http/schemas.js';
+import { timestampSchema } from '../records/fieldSchemas.js';
 import { syncRecordSchema } from '../records/recordTypes.js';
 
 export const MAX_PUSH_RECORD_COUNT = 500;
