@@ -166,6 +166,13 @@ describe('when the store no longer finds the purchase', () => {
     expect(await refreshAfter(30 * DAY_MS, userId)).toEqual(NO_ENTITLEMENT);
   });
 
+  it("ends Pro after the paid period if the store returns the customer's other, ended subscription", async () => {
+    const { userId } = await createSubscriber();
+    store.fetchSubscription.mockResolvedValue(store.addSubscription({ activeUntil: null }));
+
+    expect(await refreshAfter(30 * DAY_MS, userId)).toEqual(NO_ENTITLEMENT);
+  });
+
   it('stops checking an ended subscription', async () => {
     const { userId } = await createSubscriber({ activeUntil: null });
     store.fetchSubscription.mockResolvedValue(null);

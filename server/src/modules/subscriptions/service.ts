@@ -86,8 +86,11 @@ async function checkSubscription(dependencies: AppDependencies, row: Subscriptio
   }
   if (subscription) {
     await applySubscription(dependencies, subscription, userId, now);
-  } else if (!activeUntil || activeUntil <= now) {
-    // A misconfigured store also reports "not found", so that response does not end a period that is paid for.
+  }
+  // The App Store can return another subscription of the same customer.
+  const isFound = subscription?.subscriptionId === row.subscriptionId;
+  // A misconfigured store also reports "not found", so that response does not end a period that is paid for.
+  if (!isFound && (!activeUntil || activeUntil <= now)) {
     await endSubscription(dependencies.database, row, now);
   }
 }
