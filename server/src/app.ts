@@ -47,6 +47,11 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } } }));
   app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
+  app.use((_request, response, next) => {
+    // A phone's HTTP cache would keep personal data after sign-out, and a 404 after the product was added.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
   app.use(createRouter(routes, dependencies));
   app.use((request) => {
     throw new HttpError(404, 'route_not_found', `No route matches ${request.method} ${request.path}`);

@@ -31,8 +31,7 @@ function createRouteHandler(route: Route, dependencies: AppDependencies): Reques
       dependencies,
     );
 
-    // A phone's HTTP cache would keep personal data after sign-out.
-    response.status(getSuccessStatus(route)).set('Cache-Control', 'no-store');
+    response.status(getSuccessStatus(route));
     if (route.response === downloadSchema) {
       const { content, contentType } = result as Download;
       response.type(contentType).send(content);

@@ -53,6 +53,14 @@ describe('errors', () => {
     expect((await client.post('/auth/code').type('json').send(body)).body).toMatchObject(expected);
   });
 
+  it('forbid HTTP caching', async () => {
+    const client = await createSignedInClient();
+
+    const response = await client.get('/products/96385074').expect(404);
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+
   it('have status 400 for malformed percent-encoding', async () => {
     const client = await createSignedInClient();
 
