@@ -4,6 +4,7 @@ import { createLanguageModel } from '../../src/modules/ai/languageModel.js';
 import { createTestApp, createTestConfig } from '../support/app.js';
 import { createSignedInClient } from '../support/clients.js';
 import { startHttpServer, type RequestResponder } from '../support/httpServer.js';
+import { TEST_TIMEOUT_MS } from '../support/timeouts.js';
 
 const REPORT = 'A challenge confirmed an allergy\nto chicken. Beef is suspected.';
 const CHICKEN_PROPOSAL = {
@@ -21,7 +22,7 @@ function respondWithReply(reply: object) {
   return respondWithContent(JSON.stringify(reply));
 }
 
-async function createClientWithModel(respond: RequestResponder, { apiKey = '', timeoutMs = 10_000 } = {}) {
+async function createClientWithModel(respond: RequestResponder, { apiKey = '', timeoutMs = TEST_TIMEOUT_MS } = {}) {
   const { url, requests } = await startHttpServer(respond);
   const config = createTestConfig({ AI_BASE_URL: `${url}/v1/`, AI_MODEL: 'local-model', AI_API_KEY: apiKey });
   const app = createTestApp({ languageModel: createLanguageModel(config, timeoutMs) });

@@ -1,7 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { submissions } from '../../src/modules/submissions/tables.js';
-import { users } from '../../src/modules/users/tables.js';
 import { createSignedInClient } from '../support/clients.js';
 import { database } from '../support/database.js';
 import { runScript } from '../support/processes.js';
@@ -112,7 +110,7 @@ describe('POST /moderation/{barcode}', () => {
     const submission = await submitProduct(client);
     await decideSubmission(submission);
 
-    await database.delete(users).where(eq(users.id, client.user.id));
+    await client.delete('/me').expect(204);
 
     expect((await otherUser.get(`/products/${submission.barcode}`)).status).toBe(200);
   });

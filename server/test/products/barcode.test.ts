@@ -49,7 +49,7 @@ describe('normalizeBarcode', () => {
         const barcodes = listValidBarcodes(payload);
         expect(barcodes.map(normalizeBarcode)).toEqual(barcodes);
       }),
-      { numRuns: 2000 },
+      { numRuns: 2000, seed: 1 },
     );
   });
 });
@@ -61,6 +61,7 @@ describe('compressToUpcE', () => {
         const barcode = listValidBarcodes(payload).find(({ length }) => length === 13)!;
         expect(normalizeBarcode(compressToUpcE(barcode)!)).toBe(barcode);
       }),
+      { seed: 1 },
     );
   });
 

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { buildProviderProduct } from '../../dev/inventedProducts.js';
 import { DAY_MS } from '../../src/durations.js';
 import { createOpenDataClient } from '../../src/modules/openData/client.js';
@@ -8,6 +8,7 @@ import { createSignedInClient } from '../support/clients.js';
 import { database } from '../support/database.js';
 import { startHttpServer, type RequestResponder } from '../support/httpServer.js';
 import { createUniqueBarcode, storeOpenDataProduct } from '../support/products.js';
+import { TEST_TIMEOUT_MS } from '../support/timeouts.js';
 
 const STALE_AGE_MS = 8 * DAY_MS;
 
@@ -25,7 +26,7 @@ function respondWithProduct(code: string, fields: object = {}): RequestResponder
     request.path.endsWith(`/${code}`) ? response.json(body) : respondNotFound(request, response);
 }
 
-async function createClientWithProvider(respond: RequestResponder, timeoutMs?: number) {
+async function createClientWithProvider(respond: RequestResponder, timeoutMs = TEST_TIMEOUT_MS) {
   const { url, requests } = await startHttpServer(respond);
   const clock = createTestClock();
   const openDataClient = createOpenDataClient(createTestConfig({ OPEN_DATA_BASE_URL: `${url}/` }), timeoutMs);
@@ -34,6 +35,9 @@ async function createClientWithProvider(respond: RequestResponder, timeoutMs?: n
 
 beforeEach(async () => {
   await database.delete(rateLimits);
+  // The rate limiter reads Date.now(). A constant time keeps its 30-second window open for the whole test.
+  vi.setSystemTime(Date.now());
+  return () => vi.useRealTimers();
 });
 
 describe('GET /products/{barcode} for a stored product', () => {
@@ -158,9 +162,16 @@ describe('GET /products/{barcode} for an uncached product', () => {
       (_request, response) => response.json({ result: { id: 'product_found' }, product: { code: '96385074' } }),
     ],
     ['drops the connection', (request) => request.socket.destroy()],
-    ['exceeds the timeout', () => {}],
   ])('returns provider_unavailable when the provider %s', async (_failure, respond) => {
-    const { client } = await createClientWithProvider(respond, 300);
+    const { client } = await createClientWithProvider(respond);
+
+    const response = await client.get(`/products/${createUniqueBarcode()}`);
+
+    expect(response.body).toMatchObject({ status: 503, code: 'provider_unavailable' });
+  });
+
+  it('returns provider_unavailable when the provider exceeds the timeout', async () => {
+    const { client } = await createClientWithProvider(() => {}, 50);
 
     const response = await client.get(`/products/${createUniqueBarcode()}`);
 

@@ -11,6 +11,7 @@ import { catalogueChanges } from '../../src/modules/catalogue/tables.js';
 import { users } from '../../src/modules/users/tables.js';
 import { createUser } from '../support/clients.js';
 import { database, databaseUrl } from '../support/database.js';
+import { TEST_TIMEOUT_MS } from '../support/timeouts.js';
 
 describe('migrateDatabase', () => {
   it('succeeds when two instances start together', async () => {
@@ -33,7 +34,7 @@ describe('createDatabase', () => {
     onTestFinished(() => closeDatabase(otherDatabase));
     const { rows } = await otherDatabase.execute(sql`select pg_backend_pid() as pid`);
     await database.execute(sql`select pg_terminate_backend(${rows[0]?.pid})`);
-    await vi.waitUntil(() => otherDatabase.$client.totalCount === 0, 10_000);
+    await vi.waitUntil(() => otherDatabase.$client.totalCount === 0, TEST_TIMEOUT_MS);
 
     expect((await otherDatabase.execute(sql`select 1`)).rowCount).toBe(1);
   });

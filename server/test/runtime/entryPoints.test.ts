@@ -1,15 +1,18 @@
-import type { Response } from 'express';
+import { eq, sql } from 'drizzle-orm';
 import supertest from 'supertest';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { dropDatabase } from '../../dev/databaseAdministration.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
+import { sessions } from '../../src/modules/auth/tables.js';
 import { createUser } from '../support/clients.js';
-import { database, databaseUrl } from '../support/database.js';
+import { database, databaseUrl, waitForBlockedQuery } from '../support/database.js';
 import { startHttpServer } from '../support/httpServer.js';
 import { startEntryPoint } from '../support/processes.js';
-import { createUniqueBarcode } from '../support/products.js';
 
-const MAIL_ENVIRONMENT = { SMTP_URL: 'smtp://mail.invalid', MAIL_FROM: 'hello@bowlwise.test' };
+async function startProductionServer() {
+  const server = startEntryPoint('src/main.ts', { LOG_LEVEL: 'info' });
+  return { ...server, url: `http://127.0.0.1:${await server.waitForOutput(/"port":(\d+)/)}` };
+}
 
 function getMissingDatabaseUrl() {
   const url = new URL(databaseUrl);
@@ -19,38 +22,41 @@ function getMissingDatabaseUrl() {
 
 describe('the production entry', () => {
   it('exits with 1 and names a missing variable', async () => {
-    const { result } = startEntryPoint('src/main.ts', { ...MAIL_ENVIRONMENT, SMTP_URL: '' });
+    const { result } = startEntryPoint('src/main.ts', { SMTP_URL: '' });
 
     expect(await result).toMatchObject({ exitCode: 1, output: expect.stringContaining('SMTP_URL') });
   });
 
   it('exits with one line that names DATABASE_URL when it cannot open the database', async () => {
-    const { result } = startEntryPoint('src/main.ts', { ...MAIL_ENVIRONMENT, DATABASE_URL: getMissingDatabaseUrl() });
+    const { result } = startEntryPoint('src/main.ts', { DATABASE_URL: getMissingDatabaseUrl() });
 
     expect(await result).toMatchObject({ exitCode: 1, output: expect.stringMatching(/^.*DATABASE_URL.*\n$/) });
   });
 
   it('finishes a request in flight after SIGTERM, then exits with 0', async () => {
-    const pendingResponses: Response[] = [];
-    const provider = await startHttpServer((_request, response) => pendingResponses.push(response));
-    const server = startEntryPoint('src/main.ts', {
-      ...MAIL_ENVIRONMENT,
-      OPEN_DATA_BASE_URL: provider.url,
-      LOG_LEVEL: 'info',
-    });
-    const port = await server.waitForOutput(/"port":(\d+)/);
+    const server = await startProductionServer();
     const token = await createSession(database, (await createUser()).id, new Date());
-    const lookup = fetch(`http://127.0.0.1:${port}/products/${createUniqueBarcode()}`, {
-      headers: { Authorization: `Bearer ${token}` },
+
+    const { request } = await database.transaction(async (transaction) => {
+      await transaction.execute(sql`lock table ${sessions}`);
+      const request = fetch(`${server.url}/me`, { headers: { Authorization: `Bearer ${token}` } });
+      await waitForBlockedQuery();
+      server.child.kill('SIGTERM');
+      await server.waitForOutput(/(Shutting down)/);
+      return { request };
     });
-    const providerResponse = await vi.waitUntil(() => pendingResponses[0], 10_000);
 
-    server.child.kill('SIGTERM');
-    await server.waitForOutput(/(Shutting down)/);
-    providerResponse.status(404).json({ result: { id: 'product_not_found' } });
-
-    expect(await (await lookup).json()).toMatchObject({ code: 'product_not_found' });
+    expect((await request).status).toBe(200);
     expect((await server.result).exitCode).toBe(0);
+  });
+
+  it('deletes expired rows at startup', async () => {
+    const user = await createUser();
+    await createSession(database, user.id, new Date(0));
+
+    await startProductionServer();
+
+    expect(await database.$count(sessions, eq(sessions.userId, user.id))).toBe(0);
   });
 });
 
@@ -70,7 +76,7 @@ describe('the dev entry', () => {
     expect(response.body.name).toBe('Tender Bites Adult');
   });
 
-  it('exits with one line that names DATABASE_URL when no PostgreSQL answers there', async () => {
+  it('exits with one line that names DATABASE_URL when the server at that address is not PostgreSQL', async () => {
     const httpServer = await startHttpServer(() => {});
 
     const { result } = startEntryPoint('dev/main.ts', { DATABASE_URL: httpServer.url.replace('http', 'postgres') });

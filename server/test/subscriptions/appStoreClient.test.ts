@@ -3,6 +3,7 @@ import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import { expect, it } from 'vitest';
 import { storeConfigSchema } from '../../src/modules/subscriptions/config.js';
 import { createStoreVerifier } from '../../src/modules/subscriptions/createStoreVerifier.js';
+import { TEST_TIMEOUT_MS } from '../support/timeouts.js';
 import { startStoreServer, type StoreReply } from './storeServer.js';
 
 const PURCHASE = { store: 'apple', purchaseId: '2002' } as const;
@@ -44,7 +45,7 @@ async function startAppStore(productionReply: StoreReply, sandboxReply: StoreRep
     APP_STORE_PRIVATE_KEY: privateKey.export({ type: 'pkcs8', format: 'pem' }),
     APP_STORE_API_URL: production.url,
     APP_STORE_SANDBOX_API_URL: sandbox.url,
-    STORE_TIMEOUT_MS: productionReply === 'timeout' ? 50 : 20_000,
+    STORE_TIMEOUT_MS: productionReply === 'timeout' ? 50 : TEST_TIMEOUT_MS,
   });
   return { verifier: createStoreVerifier(config), production, sandbox };
 }

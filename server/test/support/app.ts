@@ -3,11 +3,12 @@ import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import type { AppDependencies } from '../../src/dependencies.js';
 import { createLogger } from '../../src/logger.js';
-import { database, databaseUrl } from './database.js';
+import { database } from './database.js';
+import { TEST_ENVIRONMENT } from './environment.js';
 
-/** A clock that stands still until the test advances it. */
-export function createTestClock(startTime = new Date()) {
-  let timeMs = startTime.getTime();
+/** Returns a clock whose time changes only through `advance`. */
+export function createTestClock() {
+  let timeMs = Date.now();
   return {
     now: () => new Date(timeMs),
     advance: (durationMs: number) => {
@@ -22,12 +23,7 @@ export function createRecordingLogger() {
 }
 
 export function createTestConfig(environment: NodeJS.ProcessEnv = {}) {
-  return loadConfig({
-    DATABASE_URL: databaseUrl,
-    SMTP_URL: 'smtp://mail.invalid',
-    MAIL_FROM: 'hello@bowlwise.test',
-    ...environment,
-  });
+  return loadConfig({ ...TEST_ENVIRONMENT, ...environment });
 }
 
 export function createTestDependencies(overrides: Partial<AppDependencies> = {}): AppDependencies {

@@ -9,7 +9,7 @@ export type RequestResponder = (request: Request, response: Response) => unknown
 export async function startHttpServer(respond: RequestResponder) {
   const requests: Request[] = [];
   const server = express()
-    .use(express.json(), (request: Request, response: Response) => {
+    .use(express.json(), express.urlencoded(), (request: Request, response: Response) => {
       requests.push(request);
       respond(request, response);
     })

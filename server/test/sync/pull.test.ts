@@ -25,12 +25,12 @@ it('returns only the records that were stored after since, whatever their update
 });
 
 it("issues increasing timestamps after the server's clock was set back", async () => {
-  const syncedAt = new Date('2100-01-01T00:00:00.000Z');
+  const syncedAt = new Date('9999-01-01T00:00:00.000Z');
   await database.update(users).set({ syncedAt }).where(eq(users.id, client.user.id));
 
   const response = await postSync(client, { records: [buildRecord('scan')] });
 
-  expect(response.since).toBe('2100-01-01T00:00:00.001Z');
+  expect(response.since).toBe('9999-01-01T00:00:00.001Z');
 });
 
 it('never splits the rows of one timestamp between pages', async () => {
