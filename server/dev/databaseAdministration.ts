@@ -16,9 +16,13 @@ function getDatabaseIdentifier(databaseUrl: string): string {
   return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
+function createClient(databaseUrl: string): pg.Client {
+  return new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+}
+
 /** Runs `statement` in the maintenance database of the cluster that `databaseUrl` points to. */
 async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
+  const client = createClient(replaceDatabaseName(databaseUrl, 'postgres'));
   try {
     await client.connect();
     await client.query(statement);
@@ -37,7 +41,7 @@ async function createEmptyDatabase(databaseUrl: string): Promise<void> {
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const client = createClient(databaseUrl);
   try {
     await client.connect();
   } catch (error) {

@@ -93,7 +93,7 @@ describe.each(['/ai/allergens', '/ai/ingredients'])('POST %s', (path) => {
   });
 
   it.each<[string, RequestResponder]>([
-    ['never answers', () => {}],
+    ['never responds', () => {}],
     ['stalls in the body', (_request, response) => response.write('{"choices":')],
   ])('returns 504 when the model %s', async (_failure, respond) => {
     const { client } = await createClientWithModel(respond, { timeoutMs: 200 });
@@ -102,8 +102,8 @@ describe.each(['/ai/allergens', '/ai/ingredients'])('POST %s', (path) => {
   });
 
   it.each<[string, RequestResponder]>([
-    ['answers 401', (_request, response) => response.sendStatus(401)],
-    ['answers 429', (_request, response) => response.sendStatus(429)],
+    ['returns 401', (_request, response) => response.sendStatus(401)],
+    ['returns 429', (_request, response) => response.sendStatus(429)],
     ['drops the connection', (request) => request.socket.destroy()],
     ['sends no choices', (_request, response) => response.json({ choices: [] })],
     ['refuses without content', respondWithContent(null)],
@@ -124,7 +124,7 @@ describe('allergen proposals', () => {
     { fault: 'an empty passage', name: 'beef', passage: '' },
     { fault: 'an empty name', name: '-', passage: 'Beef is suspected.' },
     { fault: 'a repeated name', name: 'Chicken', passage: 'allergy to chicken' },
-  ])('lose the one with $fault', async ({ name, passage }) => {
+  ])('omit the one with $fault', async ({ name, passage }) => {
     const proposals = [CHICKEN_PROPOSAL, { name, passage, status: 'suspected' }];
     const { client } = await createClientWithModel(respondWithReply({ proposals }));
 

@@ -66,7 +66,7 @@ describe('joining', () => {
   it.each([
     [INVITE_TTL_MS - 1, 200],
     [INVITE_TTL_MS, 410],
-  ])('answers a code of age %i ms with %i', async (ageMs, expectedStatus) => {
+  ])('responds to a code of age %i ms with %i', async (ageMs, expectedStatus) => {
     const clock = createTestClock();
     const app = createTestApp({ clock });
     const { inviteCode } = await createHousehold(app);

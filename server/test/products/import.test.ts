@@ -68,7 +68,7 @@ describe('importProducts', () => {
     expect(result.productCount).toBe(3);
   });
 
-  it('completes a download whose server closes the connection before the import has caught up', async () => {
+  it('completes a download whose server closes the connection before the body is consumed', async () => {
     const { url } = await startHttpServer((request, response) =>
       response.end(buildExport(1000), () => request.socket.end()),
     );
@@ -88,7 +88,7 @@ describe('importProducts', () => {
   it('names the status of a failed download', async () => {
     const { url } = await startHttpServer((_request, response) => response.sendStatus(503));
 
-    await expect(importProducts(database, new URL(`${url}/products.jsonl.gz`))).rejects.toThrow('answered 503');
+    await expect(importProducts(database, new URL(`${url}/products.jsonl.gz`))).rejects.toThrow('status 503');
   });
 
   it('fails when a download is interrupted', async () => {
@@ -166,7 +166,7 @@ describe('importProducts', () => {
     expect(await database.$count(openDataProducts)).toBe(1200);
   });
 
-  it('removes nothing for a file that is cut at a line break', async () => {
+  it('removes nothing for a file that is truncated at a line break', async () => {
     await importProducts(database, await writeExport(buildExport(10)));
 
     await importProducts(database, await writeExport(buildExport(2)));

@@ -81,7 +81,7 @@ describe('GET /products/{barcode} for a stored product', () => {
 });
 
 describe('GET /products/{barcode} for an uncached product', () => {
-  it('asks the provider once and then serves the cache', async () => {
+  it('queries the provider once and then serves the cache', async () => {
     const barcode = createUniqueBarcode();
     const { client, requests } = await createClientWithProvider(respondWithProduct(barcode));
 
@@ -152,10 +152,10 @@ describe('GET /products/{barcode} for an uncached product', () => {
   );
 
   it.each<[string, RequestResponder]>([
-    ['answers 429 in HTML', (_request, response) => response.status(429).send('<h1>Too many requests</h1>')],
-    ['answers 503', respondOverloaded],
-    ['answers 404 in HTML', (_request, response) => response.status(404).send('<h1>Not found</h1>')],
-    ['answers 200 in HTML', (_request, response) => response.send('<h1>Maintenance</h1>')],
+    ['returns 429 in HTML', (_request, response) => response.status(429).send('<h1>Too many requests</h1>')],
+    ['returns 503', respondOverloaded],
+    ['returns 404 in HTML', (_request, response) => response.status(404).send('<h1>Not found</h1>')],
+    ['returns 200 in HTML', (_request, response) => response.send('<h1>Maintenance</h1>')],
     ['omits the product', (_request, response) => response.json({ result: { id: 'product_found' } })],
     [
       'sends another product',

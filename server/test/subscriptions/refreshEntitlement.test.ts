@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../src/durations.js';
+import { DAY_MS, MINUTE_MS } from '../../src/durations.js';
 import { refreshEntitlement, verifyPurchase } from '../../src/modules/subscriptions/service.js';
 import type { StoreSubscription } from '../../src/modules/subscriptions/storeVerifier.js';
 import { createUser } from '../support/clients.js';
-import { createTestStore, MINUTE_MS, type TestStore } from './testStore.js';
+import { createTestStore, type TestStore } from './testStore.js';
 
 const NO_ENTITLEMENT = { isPro: false, proExpiresAt: null };
 

@@ -4,8 +4,6 @@ import { DAY_MS } from '../../src/durations.js';
 import type { StoreSubscription, StoreVerifier } from '../../src/modules/subscriptions/storeVerifier.js';
 import { createTestClock, createTestDependencies } from '../support/app.js';
 
-export const MINUTE_MS = 60 * 1000;
-
 /** Returns an in-memory store, and app dependencies that use it. Mutating a subscription changes it in the store. */
 export function createTestStore() {
   const clock = createTestClock();

@@ -4,12 +4,13 @@ import type { Server } from 'node:http';
 import type { Express } from 'express';
 import supertest from 'supertest';
 import { afterAll } from 'vitest';
+import { DAY_MS } from '../../src/durations.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
 import { users, type User } from '../../src/modules/users/tables.js';
 import { createTestApp } from './app.js';
 import { database } from './database.js';
 
-const PRO_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const PRO_PERIOD_MS = 30 * DAY_MS;
 
 const defaultApp = createTestApp();
 const servers: Server[] = [];

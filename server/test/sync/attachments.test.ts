@@ -84,7 +84,7 @@ it('returns 415 for content of another type', async () => {
 it.each([
   [MAX_ATTACHMENT_BYTES, 204],
   [MAX_ATTACHMENT_BYTES + 1, 413],
-])('answers an upload of %i bytes with %i', async (byteCount, expectedStatus) => {
+])('responds to an upload of %i bytes with %i', async (byteCount, expectedStatus) => {
   const response = await uploadContent(client, attachment, Buffer.concat([PDF_CONTENT], byteCount));
 
   expect(response.status).toBe(expectedStatus);

@@ -75,7 +75,7 @@ describe('conflicts', () => {
 });
 
 describe('a deleted pet', () => {
-  it('takes its records with it', async () => {
+  it('has its records deleted', async () => {
     await pushRecords(client, [buildTombstone(stored.pet)]);
 
     expect((await pullAllRecords(client)).map((pulled) => pulled.type)).toEqual(['pet', 'personalFood', 'scan']);

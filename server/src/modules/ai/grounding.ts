@@ -2,31 +2,31 @@ import type { AllergenProposal } from './schemas.js';
 
 const NON_ALPHANUMERIC_PATTERN = /[^\p{Letter}\p{Number}]/gu;
 
-/** Drops what a model changes when it quotes: letter case, spacing, punctuation and hyphenation. */
-function foldText(text: string): string {
+/** Removes what a model changes when it quotes: letter case, spacing, punctuation and hyphenation. */
+function normalizeText(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(NON_ALPHANUMERIC_PATTERN, '');
 }
 
-function containsQuote(foldedText: string, quote: string): boolean {
-  const foldedQuote = foldText(quote);
-  return foldedQuote !== '' && foldedText.includes(foldedQuote);
+function containsQuote(normalizedText: string, quote: string): boolean {
+  const normalizedQuote = normalizeText(quote);
+  return normalizedQuote !== '' && normalizedText.includes(normalizedQuote);
 }
 
 /** Keeps one proposal per name, and only if `text` contains its passage and the passage contains its name. */
 export function selectGroundedProposals(proposals: AllergenProposal[], text: string): AllergenProposal[] {
-  const foldedText = foldText(text);
+  const normalizedText = normalizeText(text);
   const proposalsByName = new Map<string, AllergenProposal>();
   for (const proposal of proposals) {
     const { name, passage } = proposal;
-    const isGrounded = containsQuote(foldedText, passage) && containsQuote(foldText(passage), name);
-    if (isGrounded && proposalsByName.get(foldText(name))?.status !== 'confirmed') {
-      proposalsByName.set(foldText(name), proposal);
+    const isGrounded = containsQuote(normalizedText, passage) && containsQuote(normalizeText(passage), name);
+    if (isGrounded && proposalsByName.get(normalizeText(name))?.status !== 'confirmed') {
+      proposalsByName.set(normalizeText(name), proposal);
     }
   }
   return [...proposalsByName.values()];
 }
 
 export function areIngredientsGrounded(ingredients: string[], text: string): boolean {
-  const foldedText = foldText(text);
-  return ingredients.every((ingredient) => containsQuote(foldedText, ingredient));
+  const normalizedText = normalizeText(text);
+  return ingredients.every((ingredient) => containsQuote(normalizedText, ingredient));
 }

@@ -43,7 +43,7 @@ export function createLanguageModel(config: Config, timeoutMs = DEFAULT_TIMEOUT_
     });
     if (!response.ok) {
       await response.body?.cancel();
-      throw new Error(`The chat endpoint answered ${response.status}`);
+      throw new Error(`The chat endpoint returned status ${response.status}`);
     }
     return completionSchema.parse(await response.json()).choices[0].message.content;
   }
@@ -55,7 +55,7 @@ export function createLanguageModel(config: Config, timeoutMs = DEFAULT_TIMEOUT_
       return schema.parse(JSON.parse(content.replace(CODE_FENCE_PATTERN, '')));
     } catch (error) {
       if (signal.aborted) {
-        throw new HttpError(504, 'ai_timeout', `The model did not answer within ${timeoutMs} ms`);
+        throw new HttpError(504, 'ai_timeout', `The model did not respond within ${timeoutMs} ms`);
       }
       // A SyntaxError quotes the reply, which can hold the user's text, so it stays out of the log.
       const cause = error instanceof SyntaxError ? new Error('The reply is not JSON') : error;

@@ -1,4 +1,5 @@
 import type { AppDependencies } from '../../dependencies.js';
+import { DAY_MS } from '../../durations.js';
 import { HttpError } from '../../http/HttpError.js';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/service.js';
 import { refreshEntitlement } from '../subscriptions/service.js';
@@ -6,7 +7,7 @@ import { areIngredientsGrounded, selectGroundedProposals } from './grounding.js'
 import type { LanguageModel } from './languageModel.js';
 import type { AllergenProposal } from './schemas.js';
 
-const AI_RATE_LIMIT: RateLimit = { name: 'ai', maxCount: 50, windowSeconds: 86_400 };
+const AI_RATE_LIMIT: RateLimit = { name: 'ai', maxCount: 50, windowMs: DAY_MS };
 
 /** Returns the model if the user may call it, and counts the call. */
 async function acquireLanguageModel(dependencies: AppDependencies, userId: string): Promise<LanguageModel> {

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../database/client.js';
 import { HttpError } from '../../http/HttpError.js';
 import type { Download } from '../../http/route.js';
-import { loadRecordAccess, type RecordAccess } from '../records/service.js';
+import { loadRecordAccess, type RecordAccess } from '../records/access.js';
 import { attachmentMimeType, attachments } from '../records/tables.js';
 import { detectMimeType } from '../storage/mimeType.js';
 import { assertStorageAvailable } from '../storage/quota.js';

@@ -2,6 +2,7 @@ import { randomInt, randomUUID, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { and, eq, sql } from 'drizzle-orm';
 import type { AppDependencies } from '../../dependencies.js';
+import { HOUR_MS, MINUTE_MS } from '../../durations.js';
 import { HttpError } from '../../http/HttpError.js';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/service.js';
 import { findOrCreateUser } from '../users/service.js';
@@ -13,8 +14,8 @@ import { signInCodes } from './tables.js';
 const CODE_LENGTH = 6;
 const CODE_HASH_BYTE_COUNT = 32;
 const MAX_ATTEMPT_COUNT = 5;
-const EMAIL_RATE_LIMIT: RateLimit = { name: 'sign_in_email', maxCount: 5, windowSeconds: 3600 };
-const IP_RATE_LIMIT: RateLimit = { name: 'sign_in_ip', maxCount: 60, windowSeconds: 3600 };
+const EMAIL_RATE_LIMIT: RateLimit = { name: 'sign_in_email', maxCount: 5, windowMs: HOUR_MS };
+const IP_RATE_LIMIT: RateLimit = { name: 'sign_in_ip', maxCount: 60, windowMs: HOUR_MS };
 
 const deriveKey = promisify<string, string, number, Buffer>(scrypt);
 
@@ -37,7 +38,7 @@ export async function sendSignInCode(
     salt,
     codeHash: await hashCode(code, salt),
     attemptCount: 0,
-    expiresAt: new Date(clock.now().getTime() + SIGN_IN_CODE_TTL_MINUTES * 60_000),
+    expiresAt: new Date(clock.now().getTime() + SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS),
   };
   await database.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.email, set: row });
 

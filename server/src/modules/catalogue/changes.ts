@@ -16,7 +16,7 @@ export async function recordCatalogueChanges(transaction: Transaction, barcodes:
     return;
   }
   const [latest] = await transaction.select({ revision: max(catalogueChanges.revision) }).from(catalogueChanges);
-  // Revisions follow the time in microseconds. A sequence would fall behind the phones' cursors after a restore.
+  // Revisions derive from the time in microseconds. After a restore, a sequence would be less than phones' cursors.
   const firstRevision = Math.max((latest?.revision ?? 0) + 1, Date.now() * 1000);
   await transaction
     .insert(catalogueChanges)

@@ -14,7 +14,7 @@ export const healthRoutes: Route[] = [
       try {
         await database.execute(sql`select 1`);
       } catch (cause) {
-        throw new HttpError(503, 'database_unavailable', 'The database did not answer', { cause });
+        throw new HttpError(503, 'database_unavailable', 'The database query failed', { cause });
       }
       return { status: 'ok' as const };
     },

@@ -1,11 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.js';
+import { HOUR_MS } from '../../durations.js';
 import { households, INVITE_CODE_LENGTH, type HouseholdRow } from './tables.js';
 
 /** It omits 0, 1, I, L and O, which are easily misread. */
 const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const INVITE_TTL_MS = 48 * 60 * 60 * 1000;
+const INVITE_TTL_MS = 48 * HOUR_MS;
 
 type Invite = Pick<HouseholdRow, 'inviteCode' | 'inviteExpiresAt'>;
 

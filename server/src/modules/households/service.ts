@@ -1,6 +1,7 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/client.js';
 import type { AppDependencies } from '../../dependencies.js';
+import { HOUR_MS } from '../../durations.js';
 import { HttpError } from '../../http/HttpError.js';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/service.js';
 import { pets } from '../records/tables.js';
@@ -14,9 +15,9 @@ import type { Household } from './schemas.js';
 import { households, type HouseholdRow } from './tables.js';
 
 const MAX_MEMBER_COUNT = 4;
-const JOIN_ATTEMPT_LIMIT: RateLimit = { name: 'household_join', maxCount: 10, windowSeconds: 60 * 60 };
+const JOIN_ATTEMPT_LIMIT: RateLimit = { name: 'household_join', maxCount: 10, windowMs: HOUR_MS };
 
-/** A household that the user is not in answers 404, like one that does not exist. */
+/** Throws the same 404 for a household of other users as for one that does not exist. */
 function requireMembership({ user, household }: LockedScope, householdId: string): HouseholdRow {
   if (household?.id !== householdId) {
     throw new HttpError(404, 'household_not_found', `User ${user.id} is not a member of household ${householdId}`);

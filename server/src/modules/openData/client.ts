@@ -14,7 +14,7 @@ const responseSchema = z.object({
 });
 
 export interface OpenDataClient {
-  /** Resolves to undefined only if the provider says that it lacks the product. Any other failure rejects. */
+  /** Resolves to undefined only if the provider reports the product as not found. Any other failure rejects. */
   fetchProduct: (providerCode: string) => Promise<OpenDataProduct | undefined>;
 }
 
@@ -28,7 +28,7 @@ export function createOpenDataClient(config: Config, timeoutMs = DEFAULT_TIMEOUT
       });
       if (!response.ok && response.status !== 404) {
         await response.body?.cancel();
-        throw new Error(`The provider answered ${response.status} for product ${providerCode}`);
+        throw new Error(`The provider returned status ${response.status} for product ${providerCode}`);
       }
 
       const body = responseSchema.parse(await response.json());

@@ -15,7 +15,7 @@ export interface ImportProgress {
 
 /**
  * Streams the provider's JSONL export into the cache, one transaction per batch. It removes no product, because a
- * file that was cut at a line break cannot be told from a complete one.
+ * file truncated at a line break is indistinguishable from a complete one.
  */
 export async function importProducts(
   database: Database,

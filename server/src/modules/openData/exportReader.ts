@@ -17,7 +17,7 @@ function openDownload(url: URL): Promise<Readable> {
         resolve(response);
       } else {
         response.destroy();
-        reject(new Error(`The server answered ${response.statusCode}`));
+        reject(new Error(`The server returned status ${response.statusCode}`));
       }
     });
     request.on('timeout', () => request.destroy(new Error(`No data for ${IDLE_TIMEOUT_MS} ms`)));

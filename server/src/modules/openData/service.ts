@@ -1,5 +1,5 @@
 import type { AppDependencies } from '../../dependencies.js';
-import { DAY_MS } from '../../durations.js';
+import { DAY_MS, SECOND_MS } from '../../durations.js';
 import { HttpError } from '../../http/HttpError.js';
 import { compressToUpcE } from '../products/barcode.js';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/service.js';
@@ -8,9 +8,9 @@ import type { CachedOpenDataProduct, OpenDataProduct } from './tables.js';
 
 const PRODUCT_TTL_MS = 7 * DAY_MS;
 /** The provider allows 15 reads in any minute, and a minute overlaps at most three of these windows. */
-const PROVIDER_RATE_LIMIT: RateLimit = { name: 'open_data', maxCount: 5, windowSeconds: 30 };
+const PROVIDER_RATE_LIMIT: RateLimit = { name: 'open_data', maxCount: 5, windowMs: 30 * SECOND_MS };
 /** Refreshes get only part of the provider's limit, so that they cannot starve lookups of unknown barcodes. */
-const REFRESH_RATE_LIMIT: RateLimit = { name: 'open_data_refresh', maxCount: 1, windowSeconds: 30 };
+const REFRESH_RATE_LIMIT: RateLimit = { name: 'open_data_refresh', maxCount: 1, windowMs: 30 * SECOND_MS };
 const RATE_LIMIT_KEY = 'global';
 
 async function requestProduct(
@@ -26,14 +26,14 @@ async function requestProduct(
     }
     return product;
   } catch (cause) {
-    throw new HttpError(503, 'provider_unavailable', `Open Pet Food Facts gave no answer for barcode ${barcode}`, {
+    throw new HttpError(503, 'provider_unavailable', `The Open Pet Food Facts request for barcode ${barcode} failed`, {
       cause,
       retryAfterSeconds: cause instanceof HttpError ? cause.options.retryAfterSeconds : undefined,
     });
   }
 }
 
-/** Asks the provider for a barcode that has no cached product, and caches the hit or the miss. */
+/** Queries the provider for a barcode that has no cached product, and caches the hit or the miss. */
 export async function fetchUncachedProduct(
   dependencies: AppDependencies,
   barcode: string,

@@ -16,7 +16,7 @@ function padDigits(digits: string): string {
   return significantDigits.padStart(significantDigits.length > SHORT_LENGTH ? LONG_LENGTH : SHORT_LENGTH, '0');
 }
 
-/** Returns the UPC-A form. The seventh digit of a UPC-E code tells where zeros were suppressed. */
+/** Returns the UPC-A form. The seventh digit of a UPC-E code encodes where zeros were suppressed. */
 function expandUpcE(code: string): string {
   const mode = code.charAt(6);
   const checkDigit = code.charAt(7);
@@ -36,7 +36,7 @@ function isUpcE(code: string): boolean {
   return expandedCode.length === LONG_LENGTH && hasValidCheckDigit(expandedCode);
 }
 
-/** Returns the one form shared by all spellings of a barcode, or undefined if `text` is no valid barcode. */
+/** Returns the one form shared by all spellings of a barcode, or undefined if `text` is not a valid barcode. */
 export function normalizeBarcode(text: string): string | undefined {
   const digits = text.normalize('NFKC').replace(SEPARATOR_PATTERN, '');
   if (!GTIN_PATTERN.test(digits)) {

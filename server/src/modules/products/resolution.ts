@@ -10,7 +10,7 @@ interface ProductSources {
   openDataProduct?: OpenDataProduct | null;
 }
 
-/** Picks what a user sees for one barcode: their pending submission, else the approved text, else the open data. */
+/** Selects the visible product for one barcode: their pending submission, else the approved text, else the open data. */
 export function resolveProduct(sources: ProductSources): Product | undefined {
   const { pendingSubmission, communityProduct, openDataProduct } = sources;
   const contribution = pendingSubmission ?? communityProduct;

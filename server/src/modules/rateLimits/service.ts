@@ -2,13 +2,14 @@ import { hash } from 'node:crypto';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../../database/client.js';
+import { SECOND_MS } from '../../durations.js';
 import { HttpError } from '../../http/HttpError.js';
 import { rateLimits } from './tables.js';
 
 export interface RateLimit {
   name: string;
   maxCount: number;
-  windowSeconds: number;
+  windowMs: number;
 }
 
 /**
@@ -24,7 +25,7 @@ export async function consumeRateLimit(database: Database, limit: RateLimit, key
     clearExpiredByTimeout: false,
     keyPrefix: limit.name,
     points: limit.maxCount,
-    duration: limit.windowSeconds,
+    duration: limit.windowMs / SECOND_MS,
   });
   try {
     // Keys include email and IP addresses, which the table need not hold in plain text.
@@ -33,7 +34,9 @@ export async function consumeRateLimit(database: Database, limit: RateLimit, key
     if (!(rejection instanceof RateLimiterRes)) {
       throw rejection;
     }
-    const detail = `Limit ${limit.name} allows ${limit.maxCount} requests in ${limit.windowSeconds} seconds`;
-    throw new HttpError(429, 'rate_limited', detail, { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) });
+    const detail = `Limit ${limit.name} allows ${limit.maxCount} requests in ${limiter.duration} seconds`;
+    throw new HttpError(429, 'rate_limited', detail, {
+      retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS),
+    });
   }
 }

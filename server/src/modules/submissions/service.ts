@@ -1,6 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Database, Queryable, Transaction } from '../../database/client.js';
 import type { AppDependencies } from '../../dependencies.js';
+import { DAY_MS } from '../../durations.js';
 import { HttpError } from '../../http/HttpError.js';
 import type { PageQuery } from '../../http/schemas.js';
 import { parseBarcode } from '../products/barcode.js';
@@ -9,7 +10,7 @@ import type { Submission, SubmissionPage, SubmissionRequest } from './schemas.js
 import { serializeSubmission, submissionColumns } from './serialization.js';
 import { submissionPhotos, submissions, type SubmissionRow } from './tables.js';
 
-const SUBMISSION_RATE_LIMIT: RateLimit = { name: 'submissions', maxCount: 100, windowSeconds: 86_400 };
+const SUBMISSION_RATE_LIMIT: RateLimit = { name: 'submissions', maxCount: 100, windowMs: DAY_MS };
 const SUBMITTED_FIELDS = ['submittedBy', 'barcode', 'name', 'brand', 'species', 'ingredientsText'] as const;
 
 type NewSubmission = Pick<SubmissionRow, 'id' | (typeof SUBMITTED_FIELDS)[number]>;

@@ -1,8 +1,8 @@
-import { DAY_MS } from '../../durations.js';
+import { DAY_MS, MINUTE_MS } from '../../durations.js';
 import type { StoreSubscription } from './storeVerifier.js';
 
 const CHECK_INTERVAL_MS = DAY_MS;
-const RETRY_INTERVAL_MS = 15 * 60 * 1000;
+const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
 
 export function computeRetryTime(now: Date): Date {
   return new Date(now.getTime() + RETRY_INTERVAL_MS);

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../durations.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/service.js';
 import { accountSchema } from '../users/schemas.js';
@@ -6,7 +7,7 @@ import { purchaseSchema } from './schemas.js';
 import { verifyPurchase } from './service.js';
 
 // Each request uses the store's API quota, which all users share.
-const PURCHASE_RATE_LIMIT: RateLimit = { name: 'purchases', maxCount: 60, windowSeconds: 60 * 60 };
+const PURCHASE_RATE_LIMIT: RateLimit = { name: 'purchases', maxCount: 60, windowMs: HOUR_MS };
 
 export const subscriptionRoutes: Route[] = [
   defineRoute({

@@ -1,7 +1,8 @@
 import { and, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.js';
+import { getOwnerIds, type RecordAccess } from '../records/access.js';
 import { RECORD_TYPES, type RecordType, type SyncRecord } from '../records/recordTypes.js';
-import { getOwnerIds, selectRecords, type RecordAccess } from '../records/service.js';
+import { selectRecords } from '../records/service.js';
 
 /** A page exceeds this count by the rows that share its last timestamp. */
 const PAGE_ROW_COUNT = 1000;

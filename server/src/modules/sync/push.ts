@@ -2,15 +2,9 @@ import { and, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.js';
 import { idSchema } from '../../http/schemas.js';
 import { deleteAttachmentContents } from '../attachments/service.js';
+import { findForeignPetIds, loadRecordAccess, type RecordAccess } from '../records/access.js';
 import { PET_TYPE, RECORD_TYPES, type RecordFields, type RecordType } from '../records/recordTypes.js';
-import {
-  deletePetRecords,
-  findForeignPetIds,
-  loadRecordAccess,
-  selectRecords,
-  upsertRecords,
-  type RecordAccess,
-} from '../records/service.js';
+import { deletePetRecords, selectRecords, upsertRecords } from '../records/service.js';
 import { resolveRecord, type Resolution, type ResolutionContext } from './resolveRecord.js';
 import type { PushedRecord, PushResult } from './schemas.js';
 import type { LockedScope } from './scopeLock.js';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
+import type { RecordAccess } from '../records/access.js';
 import { PET_TYPE, type RecordFields, type RecordType } from '../records/recordTypes.js';
-import type { RecordAccess } from '../records/service.js';
 import type { RefusalCode } from './schemas.js';
 
 export interface ResolutionContext {

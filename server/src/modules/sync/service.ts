@@ -1,7 +1,7 @@
 import type { AppDependencies } from '../../dependencies.js';
 import { findMissingContentIds } from '../attachments/service.js';
+import { findForeignPetIds, loadRecordAccess } from '../records/access.js';
 import { findReadOnlyPetIds } from '../records/petLimit.js';
-import { findForeignPetIds, loadRecordAccess } from '../records/service.js';
 import { isCursorStored, saveCursor } from './cursors.js';
 import { EMPTY_PAGE, pullRecords } from './pull.js';
 import { collectIds, pushRecords } from './push.js';
