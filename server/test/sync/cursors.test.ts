@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { deleteExpiredRows } from '../../src/cleanup.js';
 import { DAY_MS } from '../../src/durations.js';
-import { syncCursors } from '../../src/modules/sync/tables.js';
+import { issuedTimestamps } from '../../src/modules/sync/tables.js';
 import { createTestApp, createTestClock } from '../support/app.js';
 import { createSignedInClient, type SignedInClient } from '../support/clients.js';
 import { database } from '../support/database.js';
@@ -31,7 +31,7 @@ it('accepts the since that it returned to a user without records', async () => {
 it('requires a full push and restarts the pull when a restore has lost since', async () => {
   const scan = buildRecord('scan');
   const response = await postSync(client, { records: [scan] });
-  await database.delete(syncCursors).where(eq(syncCursors.since, new Date(response.since)));
+  await database.delete(issuedTimestamps).where(eq(issuedTimestamps.since, new Date(response.since)));
 
   expect(await pullNextPage(client, response)).toMatchObject({ isFullPushRequired: true, records: [scan] });
 });
@@ -54,7 +54,7 @@ it('keeps only the cursor that is still in use', async () => {
 
   await runCleanupAfter(60);
 
-  const cursors = await database.select().from(syncCursors).where(eq(syncCursors.userId, client.user.id));
+  const cursors = await database.select().from(issuedTimestamps).where(eq(issuedTimestamps.userId, client.user.id));
   expect(cursors).toMatchObject([{ since: new Date(response.since) }]);
 });
 

@@ -2,9 +2,9 @@ import { pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns.js';
 import { users } from '../users/tables.js';
 
-/** Each `since` that was returned to a user. One that is missing here has expired or was lost in a restore. */
-export const syncCursors = pgTable(
-  'sync_cursors',
+/** The cursors (`since` values) returned to each user. A missing one has expired or was lost in a restore. */
+export const issuedTimestamps = pgTable(
+  'issued_timestamps',
   {
     userId: uuid()
       .notNull()
@@ -12,5 +12,5 @@ export const syncCursors = pgTable(
     since: timestamptz().notNull(),
     expiresAt: timestamptz().notNull(),
   },
-  (table) => [primaryKey({ name: 'sync_cursors_pkey', columns: [table.userId, table.since] })],
+  (table) => [primaryKey({ name: 'issued_timestamps_pkey', columns: [table.userId, table.since] })],
 );
