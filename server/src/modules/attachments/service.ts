@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../database/client.js';
 import { HttpError } from '../../http/HttpError.js';
 import type { Download } from '../../http/route.js';

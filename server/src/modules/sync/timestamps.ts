@@ -1,5 +1,4 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import type { Transaction } from '../../database/client.js';
 import { households } from '../households/tables.js';
 import { PET_RECORD_TYPES, PET_TYPE } from '../records/recordTypes.js';
 import { users } from '../users/tables.js';
