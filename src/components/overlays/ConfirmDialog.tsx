@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -9,6 +9,12 @@ import { radii, spacing, useAppTheme } from '@/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { useAnnouncement } from '../useAnnouncement';
+
+// On iOS, Paper splits the dialog's style between two nested views. A percentage would refer to the outer view, which
+// is as large as the content, so the sizes are computed from the window.
+const WIDTH_FRACTION = 0.88;
+const MAX_WIDTH = 400;
+const MAX_HEIGHT_FRACTION = 0.85;
 
 export interface ConfirmOptions {
   title: string;
@@ -32,6 +38,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { width, height } = useWindowDimensions();
+  const size = { width: Math.min(width * WIDTH_FRACTION, MAX_WIDTH), maxHeight: height * MAX_HEIGHT_FRACTION };
   useAnnouncement(title);
 
   return (
@@ -39,7 +47,7 @@ export function ConfirmDialog({
       <Dialog
         visible
         onDismiss={() => onResolve(false)}
-        style={[styles.dialog, { borderColor: colors.outlineVariant }]}
+        style={[styles.dialog, size, { borderColor: colors.outlineVariant }]}
       >
         <ScrollView
           role="alertdialog"
@@ -66,14 +74,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    borderRadius: radii.largeCard,
-    borderWidth: 1,
-  },
+  dialog: { alignSelf: 'center', borderRadius: radii.largeCard, borderWidth: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 });

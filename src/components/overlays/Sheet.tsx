@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { FormikContext } from 'formik';
 import X from 'lucide-react-native/icons/x';
@@ -10,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppThemeProvider, spacing, useAppTheme } from '@/theme';
 
 import { SheetModal } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useIsScreenFocused } from '../screen/useIsScreenFocused';
@@ -48,7 +48,7 @@ export function Sheet({
   }
   return (
     <SheetModal onClose={onClose} isContentDraggable={isContentDraggable}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <AppThemeProvider appearance={isDark ? 'dark' : 'light'}>
           <View
             role="dialog"
@@ -69,7 +69,7 @@ export function Sheet({
             </NavigationContext>
           </View>
         </AppThemeProvider>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </SheetModal>
   );
 }
