@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import { addLocalDays, getToday } from '@/domain/dates';
 import type { LocalDate, LocalTime } from '@/domain/records';
@@ -22,7 +22,10 @@ type DateTimeStyle = keyof typeof DATE_TIME_OPTIONS;
 /** The phone's region as an ISO 3166 alpha-2 code. */
 export const REGION_CODE: string | null = getLocales()[0].regionCode;
 
-function getLocaleTag(): string {
+/** A phone setting that overrides the region's hour cycle. Intl does not read it. */
+const USES_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock;
+
+export function getLocaleTag(): string {
   return REGION_CODE ? `${getLanguage()}-${REGION_CODE}` : getLanguage();
 }
 
@@ -44,6 +47,7 @@ export function formatDisplayDate(date: LocalDate, style: Exclude<DateTimeStyle,
 }
 
 export function formatDisplayTime(time: LocalTime): string {
+  if (USES_24_HOUR_CLOCK) return time;
   return getDateTimeFormatter('time').format(new Date(`2000-01-01T${time}Z`));
 }
 

@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { formatLocalDate, formatLocalTime, parseLocalDate } from '@/domain/dates';
 import type { LocalDate, LocalTime } from '@/domain/records';
+import { getLocaleTag } from '@/i18n/format';
 import { useAppTheme } from '@/theme';
 
 import { Button } from '../Button';
@@ -77,6 +78,8 @@ function IosPickerSheet(props: DateTimePickerProps): ReactElement {
       <DateTimePicker
         {...toNativeOptions({ ...props, value: draftValue })}
         display={mode === 'date' ? 'inline' : 'spinner'}
+        // In `time` mode, a locale would override the phone's 24-hour setting.
+        locale={mode === 'date' ? getLocaleTag() : undefined}
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}
         onValueChange={(_event, date) => setDraftValue(formatValue(date, mode))}
