@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { playTapHaptic } from '@/services/haptics';
 import { sizes, spacing, useAppTheme } from '@/theme';
@@ -11,6 +11,8 @@ import { Touchable } from '../Touchable';
 
 // The segments' minimum widths add up to this share of the track. Long labels take the rest, then wrap to a new row.
 const EQUAL_SHARE_PERCENT = 84;
+// With more options, a short label's share would make a long label wrap on a narrow phone.
+const MAX_EQUAL_SHARE_COUNT = 3;
 const TRACK_PADDING = 3;
 
 export interface SegmentOption<Value> {
@@ -34,6 +36,8 @@ export function SegmentedControl<Value>({
   ...fieldProps
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const minWidth: DimensionValue =
+    options.length > MAX_EQUAL_SHARE_COUNT ? sizes.touchTarget : `${EQUAL_SHARE_PERCENT / options.length}%`;
 
   function handleSelect(value: Value): void {
     playTapHaptic();
@@ -58,7 +62,7 @@ export function SegmentedControl<Value>({
               aria-checked={isSelected}
               isDisabled={isDisabled}
               onPress={() => handleSelect(value)}
-              style={[styles.segment, { minWidth: `${EQUAL_SHARE_PERCENT / options.length}%` }]}
+              style={[styles.segment, { minWidth }]}
             >
               <View
                 style={[styles.thumb, { backgroundColor: isSelected ? colors.inverseSurface : colors.surfaceVariant }]}
