@@ -21,12 +21,12 @@ jest.mock('expo-camera', () => {
   };
 });
 
-function buildPermission(status: string) {
-  return { status, granted: status === 'granted' };
+function buildPermission(status: string, canAskAgain = status !== 'denied') {
+  return { status, granted: status === 'granted', canAskAgain };
 }
 
-function renderScanner(permissionStatus = 'granted') {
-  mockGetPermission.mockResolvedValue(buildPermission(permissionStatus));
+function renderScanner(permissionStatus = 'granted', canAskAgain?: boolean) {
+  mockGetPermission.mockResolvedValue(buildPermission(permissionStatus, canAskAgain));
   mockRequestPermission.mockResolvedValue(buildPermission('granted'));
   return renderApp({ route: { name: 'Scanner' }, records: buildAllergicPets() });
 }
@@ -59,6 +59,12 @@ describe('ScannerScreen', () => {
 
     expect(await screen.findByTestId('camera')).toBeOnTheScreen();
     expect(mockRequestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('requests the camera again after a one-time grant has expired', async () => {
+    await renderScanner('denied', true);
+
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
   });
 
   it('starts the camera after the user has allowed it in the settings', async () => {

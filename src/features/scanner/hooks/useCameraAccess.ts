@@ -13,16 +13,18 @@ interface CameraAccess {
   reportMountError: () => void;
 }
 
-/** Requests the camera permission at first use, and reads it again when the user returns from the system settings. */
+/** Requests the camera permission while the system still prompts, and reads it again on return from the settings. */
 export function useCameraAccess(): CameraAccess {
   const { openSystemSettings } = useServices();
   const [permission, requestPermission, getPermission] = useCameraPermissions();
   const [hasMountError, setHasMountError] = useState(false);
   const isUndetermined = permission?.status === PermissionStatus.UNDETERMINED;
+  // Android reports an expired "Only this time" grant as denied, and still shows its prompt.
+  const canPrompt = permission?.granted === false && permission.canAskAgain;
 
   useEffect(() => {
-    if (isUndetermined) void requestPermission();
-  }, [isUndetermined, requestPermission]);
+    if (canPrompt) void requestPermission();
+  }, [canPrompt, requestPermission]);
 
   useEffect(() => addForegroundListener(() => void getPermission()), [getPermission]);
 
