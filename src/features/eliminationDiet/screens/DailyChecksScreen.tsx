@@ -55,6 +55,7 @@ export function DailyChecksScreen({ route }: ScreenProps<'DailyChecks'>): ReactE
         )}
         ListHeaderComponent={<ReadOnlyBanner pet={pet} />}
         ListHeaderComponentStyle={pet.isReadOnly && { marginBottom: spacing.md }}
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<AppRefreshControl onRefresh={() => dispatch(runSync())} />}
         contentContainerStyle={contentStyle}
       />

@@ -70,6 +70,7 @@ export function ModerationQueueScreen({ navigation }: ScreenProps<'ModerationQue
           </>
         }
         onEndReached={loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<AppRefreshControl onRefresh={refreshQueue} />}
         contentContainerStyle={contentStyle}
       />

@@ -71,6 +71,7 @@ export function SavedFoodsScreen({ navigation }: ScreenProps<'SavedFoods'>): Rea
           </View>
         )}
         onEndReached={() => foods.length === limit && setLimit(limit + PAGE_SIZE)}
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<AppRefreshControl onRefresh={refreshRecords} />}
         contentContainerStyle={contentStyle}
       />

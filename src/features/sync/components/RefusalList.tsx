@@ -33,6 +33,7 @@ export function RefusalList({ refusals }: { refusals: Refusal[] }): ReactElement
           action={refusals.some(({ code }) => code === 'pet_read_only') ? paywallAction : undefined}
         />
       }
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<AppRefreshControl onRefresh={() => dispatch(runSync())} />}
       contentContainerStyle={contentStyle}
     />
