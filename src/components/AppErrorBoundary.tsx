@@ -1,3 +1,4 @@
+import { hideAsync } from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -27,6 +28,11 @@ export class AppErrorBoundary extends Component<PropsWithChildren, AppErrorBound
 
   static getDerivedStateFromError(): AppErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(): void {
+    // After an error during launch, the splash screen would cover the fallback.
+    void hideAsync();
   }
 
   render(): ReactNode {

@@ -26,7 +26,13 @@ export async function openUserSession(
   { userId, token, onUnauthorized }: { userId: string; token: string; onUnauthorized: () => void },
 ): Promise<UserSession> {
   const database = createDatabase(await services.sqlDriver.openDatabaseAsync(getDatabaseFileName(userId)));
-  await migrateDatabase(database);
+  try {
+    await migrateDatabase(database);
+  } catch (error) {
+    // expo-sqlite counts references to a connection, and refuses to delete a database while one remains.
+    await database.close();
+    throw error;
+  }
   const abortController = new AbortController();
   const { signal } = abortController;
   return {
