@@ -1,3 +1,12 @@
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, version, orientation, userInterfaceStyle, android } = require('../app.json').expo;
 
-module.exports = { name, slug, scheme, version, orientation, userInterfaceStyle, platforms: ['ios', 'android', 'web'] };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  android: { package: android.package },
+  platforms: ['ios', 'android', 'web'],
+};

@@ -1,5 +1,7 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type {
   NotificationPermission,
@@ -69,7 +71,11 @@ export function createNativeNotifications(): NotificationService {
 
   return {
     hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL,
-    openExactAlarmSetting: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+    async openExactAlarmSetting() {
+      // Without `data`, Android opens the list of all apps.
+      const data = `package:${Constants.expoConfig?.android?.package}`;
+      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data });
+    },
     async saveChannel(name) {
       if (Platform.OS !== 'android') return;
       const importance = Notifications.AndroidImportance.HIGH;

@@ -1,5 +1,6 @@
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { computeNotifications } from '@/features/reminders/utils/computeNotifications';
 import { i18n } from '@/i18n';
@@ -11,6 +12,11 @@ import { createNativeNotifications } from '../createNativeNotifications';
 
 // jest-expo poses as Expo Go, which the app never runs in.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.bowlwise.mobile' } } }));
+jest.mock('expo-intent-launcher', () => ({
+  ...jest.requireActual('expo-intent-launcher'),
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -120,9 +126,11 @@ describe('on Android', () => {
     expect(createAndroidNotifications(apiLevel).hasExactAlarmSetting).toBe(expectedValue);
   });
 
-  it('opens the exact alarm setting', async () => {
+  it('opens the exact alarm setting of this app', async () => {
     await createAndroidNotifications(34).openExactAlarmSetting();
 
-    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+    expect(startActivityAsync).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
+      data: 'package:app.bowlwise.mobile',
+    });
   });
 });
