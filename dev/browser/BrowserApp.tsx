@@ -44,6 +44,9 @@ const services: AppServices = {
   async openSystemSettings() {
     standIns.settingsOpenCount += 1;
   },
+  setColorScheme(colorScheme) {
+    document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+  },
 };
 
 export default function BrowserApp(): ReactElement {

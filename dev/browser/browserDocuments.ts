@@ -6,6 +6,7 @@ function downloadFile(href: string, download: string): void {
 
 /** Downloads stand in for the share sheet. A PDF is downloaded as the HTML that a phone would print. */
 export const browserDocuments: DocumentService = {
+  openFile: async ({ uri, fileName }) => downloadFile(uri, fileName),
   shareFile: async ({ uri, fileName }) => downloadFile(uri, fileName),
   shareText: async ({ text, encoding, fileName, mimeType }) =>
     downloadFile(

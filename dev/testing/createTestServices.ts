@@ -37,7 +37,7 @@ export function createTestServices(): TestServices {
       },
     },
     billing: new FakeBilling(),
-    documents: { shareFile: jest.fn(), shareText: jest.fn(), sharePdf: jest.fn() },
+    documents: { openFile: jest.fn(), shareFile: jest.fn(), shareText: jest.fn(), sharePdf: jest.fn() },
     notifications: new FakeNotifications(),
     textRecognizer: new FakeTextRecognizer(),
     openFileStorage(userId) {
@@ -46,5 +46,6 @@ export function createTestServices(): TestServices {
       return files;
     },
     openSystemSettings: jest.fn(),
+    setColorScheme: jest.fn(),
   };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InitialState } from '@react-navigation/native';
 import { act, cleanupAsync, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { persistStore } from 'redux-persist';
 
 import { AppProviders } from '@/AppProviders';
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -75,7 +76,7 @@ export async function launchApp(services = createTestServices(), initialState?: 
   const store = createAppStore(services);
   runningStore = store;
   render(
-    <AppProviders services={services} store={store}>
+    <AppProviders services={services} store={store} persistor={persistStore(store)}>
       <AppNavigation initialState={initialState} />
     </AppProviders>,
   );

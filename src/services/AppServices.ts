@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { HttpOptions } from './api/httpClient';
 import type { BillingService } from './billing/BillingService';
@@ -20,6 +21,8 @@ export interface AppServices {
   textRecognizer: TextRecognizer;
   openFileStorage(userId: string): FileStorage;
   openSystemSettings(): Promise<void>;
+  /** Sets the appearance of native UI, such as pickers and the share sheet. `unspecified` follows the system. */
+  setColorScheme(colorScheme: ColorSchemeName): void;
 }
 
 export const AppServicesContext = createContext<AppServices | null>(null);

@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
 
 import type { AppServices } from './AppServices';
 import { nativeDocuments } from './documents/nativeDocuments';
@@ -20,5 +21,6 @@ export function createDeviceServices(): DeviceServices {
     textRecognizer: nativeTextRecognizer,
     openFileStorage: openNativeFileStorage,
     openSystemSettings: openSettings,
+    setColorScheme: Appearance.setColorScheme,
   };
 }

@@ -1,5 +1,7 @@
 /** `fileName` is the name that the recipient sees, with its extension. It may hold any text of the user's. */
 export interface DocumentService {
+  /** Opens an existing file in Android's viewer. iOS, and Android without a viewer, open the share sheet. */
+  openFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;
   /** Opens the share sheet for an existing file. */
   shareFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;
   /** Writes `text` to a file, decoded if `encoding` is set, and opens the share sheet for it. */

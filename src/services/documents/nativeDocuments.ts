@@ -1,12 +1,15 @@
 import { File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { type DocumentService, PAGE_MARGIN_PT } from './DocumentService';
 
 const UNSAFE_FILE_NAME_PATTERN = /[^\p{L}\p{N}.]+/gu;
 /** File systems allow 255 bytes, and a UTF-16 code unit takes up to three. */
 const MAX_FILE_NAME_LENGTH = 85;
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 const PRINT_OPTIONS: FilePrintOptions = {
   // A4, in points.
@@ -23,10 +26,29 @@ function getCacheFile(fileName: string): File {
   return new File(Paths.cache, fileName.replace(UNSAFE_FILE_NAME_PATTERN, '-').slice(-MAX_FILE_NAME_LENGTH));
 }
 
+async function copyToCache(uri: string, fileName: string): Promise<File> {
+  const file = getCacheFile(fileName);
+  await new File(uri).copy(file, { overwrite: true });
+  return file;
+}
+
 export const nativeDocuments: DocumentService = {
+  async openFile({ uri, fileName, mimeType }) {
+    const file = await copyToCache(uri, fileName);
+    if (Platform.OS !== 'android') return shareAsync(file.uri, { mimeType });
+    try {
+      await startActivityAsync('android.intent.action.VIEW', {
+        data: file.contentUri,
+        type: mimeType,
+        flags: FLAG_GRANT_READ_URI_PERMISSION,
+      });
+    } catch {
+      // No installed app views `mimeType`.
+      await shareAsync(file.uri, { mimeType });
+    }
+  },
   async shareFile({ uri, fileName, mimeType }) {
-    const file = getCacheFile(fileName);
-    await new File(uri).copy(file, { overwrite: true });
+    const file = await copyToCache(uri, fileName);
     await shareAsync(file.uri, { mimeType });
   },
   async shareText({ text, encoding, fileName, mimeType }) {

@@ -1,12 +1,15 @@
 import { Buffer } from 'node:buffer';
 
 import { File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { nativeDocuments } from '../nativeDocuments';
 
 // expo-file-system runs unmocked, on the in-memory native module that it ships for Jest.
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -78,5 +81,41 @@ describe('nativeDocuments', () => {
     const fileName = decodeURIComponent(getSharedFile().name);
     expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
     expect(fileName).toMatch(/猫\.txt$/);
+  });
+});
+
+describe('openFile', () => {
+  function openPdf(platform) {
+    jest.replaceProperty(Platform, 'OS', platform);
+    return nativeDocuments.openFile({ uri: createFile('PDF').uri, fileName: 'Lab.pdf', mimeType: 'application/pdf' });
+  }
+
+  beforeEach(() => jest.clearAllMocks());
+
+  it('grants the Android viewer read access to a content URI', async () => {
+    jest.spyOn(File.prototype, 'contentUri', 'get').mockReturnValue('content://cache/Lab.pdf');
+
+    await openPdf('android');
+
+    expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', {
+      data: 'content://cache/Lab.pdf',
+      type: 'application/pdf',
+      flags: 1,
+    });
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+
+  it('opens the share sheet on Android without a viewer', async () => {
+    jest.mocked(startActivityAsync).mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
+
+    await openPdf('android');
+
+    expect(getSharedFile().name).toBe('Lab.pdf');
+  });
+
+  it('opens the share sheet on iOS', async () => {
+    await openPdf('ios');
+
+    expect(getSharedFile().name).toBe('Lab.pdf');
   });
 });
