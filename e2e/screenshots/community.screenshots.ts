@@ -94,10 +94,10 @@ test('moderation', async ({ app, browser, context, server, t }) => {
   await app.pressButton(t('moderation.rejection.confirm'));
 
   await app.pressRow(product.name);
-  await expect(app.page.getByRole('button', { name: t('submissions.photo.zoomIn') })).toBeVisible();
+  await expect(app.page.getByRole('button', { name: t('photos.zoomIn') })).toBeVisible();
   await expect(app.getByText(t('moderation.review.outcomes.reject'))).toBeHidden();
   await app.captureScreenshot('moderation-review');
-  await app.pressButton(t('submissions.photo.zoomIn'));
+  await app.pressButton(t('photos.zoomIn'));
   await app.getByText(currentText).scrollIntoViewIfNeeded();
   await app.captureScreenshot('moderation-review-zoomed');
   await app.pressButton(t('common.edit'));

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -28,6 +29,10 @@ export function getToday(): LocalDate {
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return formatLocalDate(addDays(parseLocalDate(date), dayCount));
+}
+
+export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
+  return formatLocalDate(addMonths(parseLocalDate(date), monthCount));
 }
 
 /** Negative when `endDate` is before `startDate`. */

@@ -31,6 +31,25 @@ export function addForegroundListener(listener: () => void): () => void {
   });
 }
 
+/** Calls `listener` after each `getDelayMs()`, and on return to the foreground. Returns a function that removes it. */
+export function addClockListener(listener: () => void, getDelayMs: () => number): () => void {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+
+  function notifyAndReschedule(): void {
+    listener();
+    clearTimeout(timeout);
+    timeout = setTimeout(notifyAndReschedule, getDelayMs());
+  }
+
+  notifyAndReschedule();
+  // Timers pause in the background.
+  const removeForegroundListener = addForegroundListener(notifyAndReschedule);
+  return () => {
+    clearTimeout(timeout);
+    removeForegroundListener();
+  };
+}
+
 export function useIsForeground(): boolean {
   return useSyncExternalStore(addAppStateListener, () => AppState.currentState !== 'background');
 }

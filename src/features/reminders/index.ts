@@ -1,5 +1,4 @@
 export { OccurrenceRow } from './components/OccurrenceRow';
-export { RecordPlaceholder } from './components/RecordPlaceholder';
 export { useCurrentMedications } from './hooks/useCurrentMedications';
 export { useNotificationPermission } from './hooks/useNotificationPermission';
 export { useTodayOccurrences } from './hooks/useTodayOccurrences';

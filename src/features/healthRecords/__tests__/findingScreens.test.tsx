@@ -34,7 +34,7 @@ it('opens an added PDF from the app’s own storage', async () => {
 
   await pressButtons(user, ['Edit finding', 'Add PDF', 'Save', 'Letter.pdf']);
 
-  expect(services.documents.shareFile).toHaveBeenCalledWith({
+  expect(services.documents.openFile).toHaveBeenCalledWith({
     uri: 'memory://letter.pdf',
     fileName: 'Letter.pdf',
     mimeType: 'application/pdf',

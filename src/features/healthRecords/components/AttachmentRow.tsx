@@ -5,7 +5,7 @@ import type { PickedFile } from '@/services/database/attachments';
 
 import { FileRow } from './FileRow';
 import { useAttachmentFile } from '../hooks/useAttachmentFile';
-import { useFileSharing } from '../hooks/useFileSharing';
+import { useFileActions } from '../hooks/useFileActions';
 
 /** A saved attachment. A photo opens in the app, and a PDF through the system. */
 export function AttachmentRow({
@@ -16,13 +16,13 @@ export function AttachmentRow({
   onRemove?: () => void;
 }): ReactElement {
   const navigation = useNavigation();
-  const shareFile = useFileSharing();
+  const { openFile } = useFileActions();
   const file = useAttachmentFile(attachmentId);
 
-  async function openFile(storedFile: PickedFile): Promise<void> {
-    if (storedFile.mimeType === 'application/pdf') await shareFile(storedFile);
+  async function openAttachment(storedFile: PickedFile): Promise<void> {
+    if (storedFile.mimeType === 'application/pdf') await openFile(storedFile);
     else navigation.navigate('FindingPhoto', { attachmentId });
   }
 
-  return <FileRow file={file} onPress={file ? () => openFile(file) : undefined} onRemove={onRemove} />;
+  return <FileRow file={file} onPress={file ? () => openAttachment(file) : undefined} onRemove={onRemove} />;
 }

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, FormDateField, FormSheet, FormSubmitButton, FormTextField, WrapRow } from '@/components';
-import { getToday } from '@/domain/dates';
+import { addLocalMonths, getToday } from '@/domain/dates';
 
 import { useVaccinationEditor, type VaccinationEditorOptions } from '../hooks/useVaccinationEditor';
-import { addLocalMonths } from '../utils/addLocalMonths';
 
 const COMMON_VACCINES = {
   dog: ['dogCore', 'leptospirosis', 'rabies'],

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, ErrorState, Pill, SegmentedControl } from '@/components';
+import { addLocalMonths } from '@/domain/dates';
 import type { WeightEntry } from '@/domain/records';
 import { formatRelativeDay } from '@/i18n/format';
 import { useToday } from '@/services/useToday';
@@ -11,7 +12,6 @@ import { usePreferences } from '@/store/hooks';
 import { spacing } from '@/theme';
 
 import { WeightChart } from './WeightChart';
-import { addLocalMonths } from '../utils/addLocalMonths';
 import { formatWeight, formatWeightChange } from '../utils/weights';
 
 const PERIODS = [

@@ -10,6 +10,7 @@ import {
   Card,
   IconButton,
   NavigationHeader,
+  RecordPlaceholder,
   RowGroup,
   Screen,
   Section,
@@ -18,7 +19,6 @@ import {
 } from '@/components';
 import { joinDetails } from '@/domain/text';
 import { MissingPetScreen, ReadOnlyBanner } from '@/features/pets';
-import { RecordPlaceholder } from '@/features/reminders';
 import { formatDisplayDate } from '@/i18n/format';
 import { useDeleteFindingMutation, useGetFindingQuery } from '@/store/healthRecordsApi';
 import { useAppDispatch } from '@/store/hooks';

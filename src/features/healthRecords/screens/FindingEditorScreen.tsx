@@ -2,8 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordPlaceholder } from '@/components';
 import { MissingPetScreen } from '@/features/pets';
-import { RecordPlaceholder } from '@/features/reminders';
 import { useGetFindingQuery } from '@/store/healthRecordsApi';
 import { usePet } from '@/store/petHooks';
 import type { ScreenProps } from '@/types/navigation';

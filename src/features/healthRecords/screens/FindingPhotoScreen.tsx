@@ -1,28 +1,25 @@
-import { Image } from 'expo-image';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { IconButton, NavigationHeader, Screen } from '@/components';
-import { RecordPlaceholder } from '@/features/reminders';
+import { IconButton, NavigationHeader, RecordPlaceholder, Screen, ZoomablePhoto } from '@/components';
 import { useGetAttachmentQuery } from '@/store/healthRecordsApi';
 import type { ScreenProps } from '@/types/navigation';
 
 import { useAttachmentFile } from '../hooks/useAttachmentFile';
-import { useFileSharing } from '../hooks/useFileSharing';
+import { useFileActions } from '../hooks/useFileActions';
 
 export function FindingPhotoScreen({ route }: ScreenProps<'FindingPhoto'>): ReactElement {
   const { t } = useTranslation();
   const { attachmentId } = route.params;
-  const shareFile = useFileSharing();
+  const { shareFile } = useFileActions();
   const query = useGetAttachmentQuery(attachmentId);
   const file = useAttachmentFile(attachmentId);
   if (!file) return <RecordPlaceholder query={query} missingTitle={t('healthRecords.files.missingPhoto')} />;
 
   return (
     <Screen
-      layout="list"
+      layout="fixed"
       header={
         <NavigationHeader
           leading="close"
@@ -31,17 +28,7 @@ export function FindingPhotoScreen({ route }: ScreenProps<'FindingPhoto'>): Reac
         />
       }
     >
-      <Image
-        accessible
-        accessibilityLabel={t('healthRecords.files.photoLabel')}
-        source={file.uri}
-        contentFit="contain"
-        style={styles.photo}
-      />
+      <ZoomablePhoto uri={file.uri} label={t('healthRecords.files.photoLabel')} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { flex: 1 },
-});

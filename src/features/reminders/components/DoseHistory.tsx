@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorState, ListRow, LoadingState, RowGroup, Section } from '@/components';
 import { formatDisplayTime, formatRelativeDay } from '@/i18n/format';
+import { useCurrentMinute } from '@/services/useCurrentMinute';
 import { useListReminderDosesQuery } from '@/store/remindersApi';
 
 import { DoseCheckbox } from './DoseCheckbox';
-import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { getDoseStatus } from '../utils/getDoseStatus';
 import { listDayOccurrences, type PetReminder } from '../utils/listDayOccurrences';
 import { findPreviousOccurrenceDate, getDatePart, getTimePart } from '../utils/occurrences';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components';
 import { joinDetails } from '@/domain/text';
 import { formatDisplayTime } from '@/i18n/format';
+import { useCurrentMinute } from '@/services/useCurrentMinute';
 
 import { DoseCheckbox } from './DoseCheckbox';
-import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { getDoseStatus } from '../utils/getDoseStatus';
 import type { Occurrence } from '../utils/listDayOccurrences';
 import { getTimePart } from '../utils/occurrences';

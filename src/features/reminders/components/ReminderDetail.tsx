@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, NavigationHeader, RowGroup, Screen, SwitchRow } from '@/components';
 import { ReadOnlyBanner } from '@/features/pets';
+import { useCurrentMinute } from '@/services/useCurrentMinute';
 import { useAppDispatch } from '@/store/hooks';
 import { runSync } from '@/store/syncThunks';
 
@@ -14,7 +15,6 @@ import { DoseHistory } from './DoseHistory';
 import { OfflineDoseBanner } from './OfflineDoseBanner';
 import { PermissionBanner } from './PermissionBanner';
 import { ReminderSummaryCard } from './ReminderSummaryCard';
-import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { useReminderActions } from '../hooks/useReminderActions';
 import type { PetReminder } from '../utils/listDayOccurrences';
 import { createReminderItem } from '../utils/listReminderItems';

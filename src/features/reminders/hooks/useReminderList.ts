@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import type { Reminder } from '@/domain/records';
+import { useCurrentMinute } from '@/services/useCurrentMinute';
 import { usePets } from '@/store/petHooks';
 import { useListCurrentRemindersQuery, useListPastRemindersQuery } from '@/store/remindersApi';
 
-import { useCurrentMinute } from './useCurrentMinute';
 import { joinPets } from '../utils/listDayOccurrences';
 import { listReminderItems, type ReminderItem } from '../utils/listReminderItems';
 import { getDatePart } from '../utils/occurrences';

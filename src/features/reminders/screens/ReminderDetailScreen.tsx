@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordPlaceholder } from '@/components';
 import { MissingPetScreen } from '@/features/pets';
 import { usePet } from '@/store/petHooks';
 import { useGetReminderQuery } from '@/store/remindersApi';
 import type { ScreenProps } from '@/types/navigation';
 
-import { RecordPlaceholder } from '../components/RecordPlaceholder';
 import { ReminderDetail } from '../components/ReminderDetail';
 
 export function ReminderDetailScreen({ route }: ScreenProps<'ReminderDetail'>): ReactElement {

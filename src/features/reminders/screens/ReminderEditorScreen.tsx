@@ -2,10 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordPlaceholder } from '@/components';
 import { useGetReminderQuery } from '@/store/remindersApi';
 import type { ScreenProps } from '@/types/navigation';
 
-import { RecordPlaceholder } from '../components/RecordPlaceholder';
 import { ReminderForm } from '../components/ReminderForm';
 import { createNewReminderValues, createReminderValues } from '../utils/reminderForm';
 

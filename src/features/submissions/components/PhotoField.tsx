@@ -3,11 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button, ListRow, PhotoSourceSheet, RowGroup, useFormField } from '@/components';
+import { Button, ListRow, PhotoSourceSheet, RowGroup, useFormField, ZoomablePhoto } from '@/components';
 import type { EditedSubmission } from '@/store/submissionsApi';
 
 import { RemotePhoto } from './RemotePhoto';
-import { ZoomablePhoto } from './ZoomablePhoto';
 import type { SubmissionFormValues } from '../utils/submissionForm';
 
 const PHOTO_HEIGHT = 200;
@@ -31,7 +30,9 @@ export function PhotoField({ previous, onPick }: PhotoFieldProps): ReactElement 
 
   return (
     <>
-      {localUri ? <ZoomablePhoto key={localUri} uri={localUri} height={PHOTO_HEIGHT} /> : null}
+      {localUri ? (
+        <ZoomablePhoto key={localUri} uri={localUri} label={t('submissions.photo.label')} height={PHOTO_HEIGHT} />
+      ) : null}
       {remotePhotoId ? <RemotePhoto submissionId={remotePhotoId} height={PHOTO_HEIGHT} /> : null}
       {localUri || remotePhotoId ? (
         <Button

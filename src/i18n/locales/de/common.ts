@@ -34,6 +34,7 @@ export const common: typeof englishCommon = {
   errorMessage: 'Etwas ist schiefgelaufen. Bitte versuch es noch einmal.',
   formInvalid: 'Bitte prüfe die markierten Felder.',
   saveFailed: 'Das konnte nicht gespeichert werden. Bitte versuch es noch einmal.',
+  missingMessage: 'Der Eintrag wurde gelöscht, vielleicht auf einem anderen Handy.',
   crashTitle: 'Plum ist gestolpert',
   crashMessage: 'Alles, was du gespeichert hast, ist noch da. Versuchen wir es noch einmal.',
   discard: {

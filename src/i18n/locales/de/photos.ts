@@ -5,6 +5,8 @@ export const photos: typeof englishPhotos = {
   camera: 'Foto aufnehmen',
   library: 'Aus der Mediathek wählen',
   remove: 'Foto entfernen',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
   failed: 'Das Foto ließ sich nicht öffnen. Bitte versuch ein anderes.',
   deniedTitle: 'Die Kamera ist ausgeschaltet',
   deniedMessage:

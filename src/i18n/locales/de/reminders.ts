@@ -10,7 +10,6 @@ export const reminders: typeof englishReminders = {
   deleted: 'Erinnerung gelöscht',
   noPets: 'Leg deinen Hund oder deine Katze an, dann erinnert dich Plum an jede Gabe und jeden Tierarzttermin.',
   missingTitle: 'Diese Erinnerung gibt es nicht mehr',
-  missingMessage: 'Der Eintrag wurde gelöscht, vielleicht auf einem anderen Handy.',
   schedulingFailed: 'Dein Handy konnte nicht alle Erinnerungen stellen. Bitte schließe Bowlwise und öffne es neu.',
   medication: {
     name: 'Medikament',

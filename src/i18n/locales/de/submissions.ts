@@ -32,8 +32,6 @@ export const submissions: typeof englishSubmissions = {
     add: 'Liste fotografieren',
     addHint: 'Plum liest sie für dich. Das Foto sehen nur du und die Moderation.',
     change: 'Foto ändern',
-    zoomIn: 'Vergrößern',
-    zoomOut: 'Verkleinern',
     recognized: 'Plum hat das Foto gelesen. Bitte prüfe den Text.',
     noText: 'Plum konnte das Foto nicht lesen. Bitte tippe die Liste ein.',
     replaceTitle: 'Text aus dem Foto übernehmen?',

@@ -32,6 +32,7 @@ export const common = {
   errorMessage: 'Something went wrong. Please try again.',
   formInvalid: 'Please check the marked fields.',
   saveFailed: 'That couldn’t be saved. Please try again.',
+  missingMessage: 'It was deleted, perhaps on another phone.',
   crashTitle: 'Plum tripped over something',
   crashMessage: 'Everything you saved is still here. Let’s try that again.',
   discard: {

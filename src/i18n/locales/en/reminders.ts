@@ -8,7 +8,6 @@ export const reminders = {
   deleted: 'Reminder deleted',
   noPets: 'Add your dog or cat, and Plum will remind you of every dose and vet visit.',
   missingTitle: 'This reminder is gone',
-  missingMessage: 'It was deleted, perhaps on another phone.',
   schedulingFailed: 'Your phone couldn’t set all reminders. Please close Bowlwise and open it again.',
   medication: {
     name: 'Medication',

@@ -31,8 +31,6 @@ export const submissions = {
     add: 'Add a photo of the list',
     addHint: 'Plum reads it for you. Only you and the moderators see it.',
     change: 'Change photo',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
     recognized: 'Please check what Plum read.',
     noText: 'Plum couldn’t read the photo. Please type the list.',
     replaceTitle: 'Use the text in the photo?',

@@ -2,7 +2,11 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ErrorState, LoadingState, NavigationHeader, Screen } from '@/components';
+import { NavigationHeader } from './NavigationHeader';
+import { Screen } from './Screen';
+import { EmptyState } from '../EmptyState';
+import { ErrorState } from '../ErrorState';
+import { LoadingState } from '../LoadingState';
 
 interface RecordPlaceholderProps {
   /** Its `currentData` is undefined while loading, and null for a deleted record. */
@@ -25,7 +29,7 @@ export function RecordPlaceholder({ query, missingTitle }: RecordPlaceholderProp
       <EmptyState
         mood="searching"
         title={missingTitle}
-        message={t('reminders.missingMessage')}
+        message={t('common.missingMessage')}
         action={{ label: t('common.close'), onPress: navigation.goBack }}
       />
     );

@@ -4,7 +4,7 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type AnimatedStyle, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clampTransform, IDENTITY_TRANSFORM, scaleTransform, type Size, type ZoomTransform } from '../utils/zoom';
+import { clampTransform, IDENTITY_TRANSFORM, scaleTransform, type Size, type ZoomTransform } from './zoomTransform';
 
 const TOGGLE_SCALE = 2.5;
 /** Two quick drags must not count as a double tap. */

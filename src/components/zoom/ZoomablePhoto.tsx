@@ -7,29 +7,41 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { IconButton } from '@/components';
 import { radii, spacing, useAppTheme } from '@/theme';
 
-import { useZoom } from '../hooks/useZoom';
+import { useZoom } from './useZoom';
+import { IconButton } from '../IconButton';
 
-export function ZoomablePhoto({ uri, height }: { uri: string; height: number }): ReactElement {
+interface ZoomablePhotoProps {
+  uri: string;
+  /** The accessible name. */
+  label: string;
+  /** Omit it to fill the parent. */
+  height?: number;
+}
+
+export function ZoomablePhoto({ uri, label, height }: ZoomablePhotoProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [width, setWidth] = useState(0);
+  const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState(1);
-  const { gesture, animatedStyle, isZoomed, toggleZoom } = useZoom({ width, height }, aspectRatio);
+  const { gesture, animatedStyle, isZoomed, toggleZoom } = useZoom(frameSize, aspectRatio);
 
   return (
     <View
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.frame, { height, backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant }]}
+      onLayout={(event) => setFrameSize(event.nativeEvent.layout)}
+      style={[
+        styles.frame,
+        height ? { height } : styles.fill,
+        { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant },
+      ]}
     >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.photo, animatedStyle]}>
             <Image
               accessible
-              accessibilityLabel={t('submissions.photo.label')}
+              accessibilityLabel={label}
               source={{ uri }}
               contentFit="contain"
               // Small print must stay sharp when it is enlarged.
@@ -44,7 +56,7 @@ export function ZoomablePhoto({ uri, height }: { uri: string; height: number }):
       <View style={styles.control}>
         <IconButton
           icon={isZoomed ? ZoomOut : ZoomIn}
-          label={t(isZoomed ? 'submissions.photo.zoomOut' : 'submissions.photo.zoomIn')}
+          label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
           onPress={toggleZoom}
         />
       </View>

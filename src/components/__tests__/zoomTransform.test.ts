@@ -1,4 +1,4 @@
-import { clampTransform, IDENTITY_TRANSFORM, scaleTransform } from '../utils/zoom';
+import { clampTransform, IDENTITY_TRANSFORM, scaleTransform } from '../zoom/zoomTransform';
 
 const FRAME = { width: 300, height: 200 };
 

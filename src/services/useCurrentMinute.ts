@@ -2,7 +2,8 @@ import { useSyncExternalStore } from 'react';
 
 import { formatLocalDateTime } from '@/domain/dates';
 import type { LocalDateTime } from '@/domain/records';
-import { addForegroundListener } from '@/services/appLifecycle';
+
+import { addClockListener } from './appLifecycle';
 
 const MINUTE_MS = 60_000;
 
@@ -11,20 +12,7 @@ function getCurrentMinute(): LocalDateTime {
 }
 
 function addMinuteListener(listener: () => void): () => void {
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-
-  function notifyAndReschedule(): void {
-    listener();
-    clearTimeout(timeout);
-    timeout = setTimeout(notifyAndReschedule, MINUTE_MS - (Date.now() % MINUTE_MS));
-  }
-
-  notifyAndReschedule();
-  const removeForegroundListener = addForegroundListener(notifyAndReschedule);
-  return () => {
-    clearTimeout(timeout);
-    removeForegroundListener();
-  };
+  return addClockListener(listener, () => MINUTE_MS - (Date.now() % MINUTE_MS));
 }
 
 /** Returns the wall-clock time, and renders again each minute. */
