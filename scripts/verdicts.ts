@@ -5,11 +5,17 @@ import { array, object, string } from 'yup';
 
 import { analyzeFood, computeQualityScore, computeVerdict } from '../src/domain/verdict';
 
+const REQUEST_ERROR = 'A request must be a JSON object with ingredientsText and allergenIds';
+const ALLERGEN_IDS_ERROR = 'allergenIds must be an array of strings, such as ["chicken"]';
+
 const requestSchema = object({
   name: string(),
   ingredientsText: string().defined(),
-  allergenIds: array(string().required()).required(),
-}).strict();
+  allergenIds: array(string().required()).required(ALLERGEN_IDS_ERROR).typeError(ALLERGEN_IDS_ERROR),
+})
+  .required(REQUEST_ERROR)
+  .typeError(REQUEST_ERROR)
+  .strict();
 
 function answerRequest(line: string): object {
   const { name, ingredientsText, allergenIds } = requestSchema.validateSync(JSON.parse(line));
@@ -26,13 +32,15 @@ function answerRequest(line: string): object {
   };
 }
 
+let lineNumber = 0;
 createInterface({ input: process.stdin, crlfDelay: Infinity }).on('line', (line) => {
+  lineNumber += 1;
   if (line.trim() === '') return;
   try {
     console.log(JSON.stringify(answerRequest(line)));
   } catch (error) {
     // An error takes its request's output line, so that later responses keep their positions.
-    console.log(JSON.stringify({ error: String(error) }));
+    console.log(JSON.stringify({ error: `Line ${lineNumber}: ${(error as Error).message}` }));
     process.exitCode = 1;
   }
 });

@@ -26,6 +26,14 @@ describe('npm run verdicts', () => {
     });
   });
 
+  it('names the line number and the expected format in an error', () => {
+    const { responses } = runScript('', '[]');
+
+    expect(responses).toEqual([
+      { error: 'Line 2: A request must be a JSON object with ingredientsText and allergenIds' },
+    ]);
+  });
+
   it('answers an invalid line with an error and continues', () => {
     const result = runScript('{"ingredientsText": "Rice"}', '{"ingredientsText": "", "allergenIds": []}');
 
