@@ -32,7 +32,7 @@ function getSynonyms(): Synonym[] {
 }
 
 function isInflectionOf(query: string, { text, vocabulary }: Synonym): boolean {
-  return query[0] === text[0] && listBaseForms(query, vocabulary).includes(text);
+  return query[0] === text[0] && listBaseForms(query, vocabulary.inflections).includes(text);
 }
 
 /** Whether `query` is `text` with one typing error, or contains it: "chiken", "chicken liver", "Hühnerleber". */

@@ -19,6 +19,13 @@ interface Enumeration {
   reachesSegmentEnd: boolean;
 }
 
+/** Where a food that is present precedes a negation. The nearer it is, the less the negation covers. */
+interface PrecedingFood {
+  isInSegment: boolean;
+  isInSentence: boolean;
+  isInText: boolean;
+}
+
 const OBJECT_PREFIX_ROLES: Role[] = ['qualifier', 'of', ...ORIGIN_ROLES];
 const OBJECT_SUFFIX_ROLES: Role[] = ['qualifier', ...ORIGIN_ROLES];
 const NON_SUBSTANCE_OBJECT_ROLES: Role[] = ['unknown', 'prose', 'additivesHeading', 'listHeading'];
@@ -94,33 +101,31 @@ function negateTerms(terms: Term[]): void {
   for (const term of terms) term.isNegated = true;
 }
 
-/** "no added soy", "ohne Huhn". After a food ("chicken without bones and rice"), "and" ends the negation. */
+/** Returns what the negation at `segments[segmentIndex].terms[termIndex]` declares absent. */
+function findNegatedTerms(segments: Segment[], segmentIndex: number, termIndex: number, food: PrecedingFood): Term[] {
+  const { terms } = segments[segmentIndex] as Segment;
+  // After a food, "and" ends the negation: "chicken without bones and rice".
+  const conjunctionRoles: Role[] = food.isInSegment ? ['or'] : CONJUNCTION_ROLES;
+  const enumeration = readEnumeration(terms, termIndex + 1, conjunctionRoles, !food.isInSegment);
+  if (!enumeration.reachesSegmentEnd || food.isInSentence) return enumeration.terms;
+
+  // Before the list, "no grain, chicken and rice" may be the list itself.
+  const closingRoles: Role[] = food.isInText ? CONJUNCTION_ROLES : ['or'];
+  const isAfterColon = enumeration.terms.length === 0;
+  return enumeration.terms.concat(readContinuation(segments, segmentIndex + 1, closingRoles, isAfterColon));
+}
+
+/** "no added soy", "ohne Huhn". */
 function markPrefixNegations(segments: Segment[]): void {
-  let hasFoodInSentence = false;
-  let hasFoodInText = false;
+  let food: PrecedingFood = { isInSegment: false, isInSentence: false, isInText: false };
   segments.forEach(({ terms, delimiter }, segmentIndex) => {
-    let hasFoodInSegment = false;
-    if (delimiter === 'sentenceEnd') hasFoodInSentence = false;
+    food.isInSegment = false;
+    if (delimiter === 'sentenceEnd') food.isInSentence = false;
     terms.forEach((term, termIndex) => {
-      if (isFood(term) && !term.isNegated) hasFoodInSegment = hasFoodInSentence = hasFoodInText = true;
-      if (term.meaning.role !== 'negation' || isDenied(terms, termIndex)) return;
-      const enumeration = readEnumeration(
-        terms,
-        termIndex + 1,
-        hasFoodInSegment ? ['or'] : CONJUNCTION_ROLES,
-        !hasFoodInSegment,
-      );
-      negateTerms(enumeration.terms);
-      if (!enumeration.reachesSegmentEnd || hasFoodInSentence) return;
-      // Before the list, "no grain, chicken and rice" may be the list itself.
-      negateTerms(
-        readContinuation(
-          segments,
-          segmentIndex + 1,
-          hasFoodInText ? CONJUNCTION_ROLES : ['or'],
-          enumeration.terms.length === 0,
-        ),
-      );
+      if (isFood(term) && !term.isNegated) food = { isInSegment: true, isInSentence: true, isInText: true };
+      if (term.meaning.role === 'negation' && !isDenied(terms, termIndex)) {
+        negateTerms(findNegatedTerms(segments, segmentIndex, termIndex, food));
+      }
     });
   });
 }

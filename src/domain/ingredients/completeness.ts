@@ -1,6 +1,7 @@
 import { listEntries } from './lists';
 import type { IngredientList } from './lists';
 import { containsRole, hasRole, isFood, isPercentage, parsePercentage } from './terms';
+import type { Segment } from './types';
 
 /** An ellipsis, but not the dotted line that leads to an amount. */
 const ELLIPSIS_PATTERN = /^[\s,;)\]]*(?:…|\.\.\.)(?![.…\s]*\d)(?!\.)/;
@@ -10,6 +11,7 @@ const CUT_START_PATTERN = /^(?:[,;…]|\.\.\.|[^(,;]*[^\d(,;]\))/;
 const MAX_OPENING_OFFSET = '... '.length;
 /** Makers may leave water undeclared, so the shares of a whole list can add up to this little. */
 const MIN_TOTAL_PERCENTAGE = 40;
+const MIN_SOLE_ENTRY_PERCENTAGE = 90;
 /** In a shorter list, an adjective after the last comma describes the food before it: "beef lung, dried". */
 const MIN_CUT_LIST_LENGTH = 4;
 const MIN_ADJECTIVE_LENGTH = 3;
@@ -45,15 +47,24 @@ function isEndCut({ segments }: IngredientList, text: string): boolean {
   return isAdjective && last.delimiter === 'comma' && segments.length >= MIN_CUT_LIST_LENGTH;
 }
 
-/** Whether every entry has a share, and most of the food is still unaccounted for: "lamb 4%, carrots 4%". */
+/** Returns the percentage in "salmon 70%" or "salmon (70%)", or undefined if `entry` declares none. */
+function readShare(entry: Segment, next: Segment | undefined, text: string): number | undefined {
+  const bracketTerms = next?.parent === entry && !next.terms.some(isFood) ? next.terms : [];
+  const shares = [...entry.terms, ...bracketTerms].filter(isPercentage).map((term) => parsePercentage(term, text));
+  return shares.length > 0 ? Math.max(...shares) : undefined;
+}
+
+/** Whether every entry has a share, and much of the food is unaccounted for: "lamb 4%, carrots 4%", "70% salmon". */
 function hasMissingShare(list: IngredientList, text: string): boolean {
+  const entries = new Set(listEntries(list));
   let total = 0;
-  for (const { terms } of listEntries(list)) {
-    const shares = terms.filter(isPercentage).map((term) => parsePercentage(term, text));
-    if (shares.length === 0) return false;
-    total += Math.max(...shares);
+  for (const [index, segment] of list.segments.entries()) {
+    if (!entries.has(segment)) continue;
+    const share = readShare(segment, list.segments[index + 1], text);
+    if (share === undefined) return false;
+    total += share;
   }
-  return total > 0 && total < MIN_TOTAL_PERCENTAGE;
+  return total > 0 && total < (entries.size === 1 ? MIN_SOLE_ENTRY_PERCENTAGE : MIN_TOTAL_PERCENTAGE);
 }
 
 export function isIncomplete(list: IngredientList, text: string): boolean {

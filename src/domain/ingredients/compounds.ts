@@ -3,6 +3,7 @@ import type { LanguageMask, Lemma } from './types';
 import type { Meaning } from '../vocabulary/types';
 
 export const MAX_COMPOUND_LENGTH = 48;
+const ANY_COMPOUND_LANGUAGE_MASK = COMPOUND_LANGUAGE_MASKS.reduce((union, mask) => union | mask);
 const MIN_PART_LENGTH = 2;
 /** A part this short occurs by chance, so it must be an ingredient: "Ei", "Öl". */
 const SHORT_PART_LENGTH = 2;
@@ -41,7 +42,9 @@ export function splitCompound(word: string): Lemma[][] | undefined {
 }
 
 export function isCompoundPart(text: string): boolean {
-  return COMPOUND_LANGUAGE_MASKS.some(
-    (mask) => hasKnownPrefix(text, mask) && findLemmas(text, mask).some((lemma) => canBePart(lemma, '')),
-  );
+  return findLemmas(text, ANY_COMPOUND_LANGUAGE_MASK).some((lemma) => canBePart(lemma, ''));
+}
+
+export function hasCompounds(languageMask: LanguageMask): boolean {
+  return (languageMask & ANY_COMPOUND_LANGUAGE_MASK) !== 0;
 }

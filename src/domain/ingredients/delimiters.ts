@@ -15,7 +15,7 @@ import type { Delimiter, Segment, Term } from './types';
 /** A line that ends in one of these continues on the next. */
 const OPEN_ENDED_ROLES: Role[] = ['and', 'or', 'with', 'of', 'consistingOf', 'negation', 'qualifier', 'trace'];
 const SENTENCE_ROLES: Role[] = [...PROSE_ROLES, 'negation', 'negationSuffix', 'trace'];
-const SPLITTING_ROLES: Role[] = [...HEADING_ROLES, ...SENTENCE_ROLES, 'constituent'];
+const SPLITTING_ROLES: Role[] = [...HEADING_ROLES, ...SENTENCE_ROLES, 'constituent', 'with'];
 const CAPITAL_PATTERN = /[A-ZÀ-Þ]/;
 
 /** Tells "Ingredients: lamb" from "made with natural ingredients" and "no artificial additives". */
@@ -37,13 +37,12 @@ function findMissingDelimiter(terms: Term[], index: number, isBeforeColon: boole
   return startsWord && hasRole(terms[index], ['constituent']) ? 'comma' : undefined;
 }
 
-/** Whether a list and a sentence meet at `term`: a capital after a line break, or "meat and animal derivatives". */
-function isSentenceBoundary(previous: Term, term: Term, text: string): boolean {
+/** Whether a new sentence starts at `term`: "meat and animal derivatives" after a title, or a capital on a new line. */
+function isSentenceBoundary(previous: Term, term: Term, hasSentence: boolean, text: string): boolean {
   if (hasRole(previous, OPEN_ENDED_ROLES) || previous.start === term.start) return false;
-  return (
-    isVagueTerm(term, ['animalDerivatives']) ||
-    (hasLineBreakBetween(text, previous, term) && CAPITAL_PATTERN.test(text.charAt(term.start)))
-  );
+  const isCapitalized = CAPITAL_PATTERN.test(text.charAt(term.start));
+  if (isVagueTerm(term, ['animalDerivatives'])) return hasSentence || isCapitalized;
+  return hasSentence && isCapitalized && hasLineBreakBetween(text, previous, term);
 }
 
 function splitSegment(segment: Segment, isBeforeColon: boolean, text: string): Segment[] {
@@ -54,7 +53,7 @@ function splitSegment(segment: Segment, isBeforeColon: boolean, text: string): S
   terms.forEach((term, index) => {
     const previous = terms[index - 1];
     let delimiter = previous ? findMissingDelimiter(terms, index, isBeforeColon) : segment.delimiter;
-    if (previous && hasSentence && isSentenceBoundary(previous, term, text)) delimiter ??= 'sentenceEnd';
+    if (previous && isSentenceBoundary(previous, term, hasSentence, text)) delimiter ??= 'sentenceEnd';
     if (delimiter) pieces.push(createSegment(term, delimiter, segment.depth, segment.parent));
 
     const piece = pieces[pieces.length - 1] as Segment;

@@ -1,7 +1,6 @@
-import { isCompoundPart, MAX_COMPOUND_LENGTH } from './compounds';
-import { COMPOUND_LANGUAGE_MASKS, getLexicon } from './lexicon';
+import { hasCompounds, isCompoundPart, MAX_COMPOUND_LENGTH } from './compounds';
+import { findLemmas, getLexicon } from './lexicon';
 import type { Guess, GuessedSense, Sense } from './types';
-import { VOCABULARIES } from '../vocabulary';
 import { isOneEditApart, listBaseForms } from '../vocabulary/spelling';
 import type { Meaning } from '../vocabulary/types';
 
@@ -9,20 +8,24 @@ interface Synonym extends Sense {
   text: string;
 }
 
-/** One edit leaves the first two or the last two letters of a long word intact, so those select the candidates. */
 interface SynonymIndex {
+  /** Keyed by the first `AFFIX_LENGTH` letters. */
   byPrefix: Map<string, Synonym[]>;
+  /** Keyed by the last `AFFIX_LENGTH` letters. */
   bySuffix: Map<string, Synonym[]>;
   byShape: Map<string, Synonym[]>;
+  /** One edit can change both affixes of a short synonym, so those are also keyed by `listShortKeys`. */
+  byShortKey: Map<string, Synonym[]>;
 }
 
 const GUESSED_ROLES: Meaning['role'][] = ['allergen', 'vague', 'toxin', 'animalOrigin', 'plantOrigin'];
-const COMPOUNDING_VOCABULARIES = VOCABULARIES.filter(({ hasCompounds }) => hasCompounds);
-const AFFIX_LENGTH = 2;
+const AFFIX_LENGTH = 3;
+const MAX_SHORT_LENGTH = 2 * AFFIX_LENGTH;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const MIN_FRAGMENT_LENGTH = 3;
 const MIN_MISSPELLED_LENGTH = 4;
 const MIN_EMBEDDED_LENGTH = 5;
+const MIN_JOINED_WORD_LENGTH = 2;
 /** A guess from a shorter synonym is weak. */
 export const MIN_STRONG_LENGTH = 7;
 const MIN_CERTAIN_COMPOUND_PART_LENGTH = 4;
@@ -46,6 +49,11 @@ function getShape(word: string): string {
   return word.replace(CONFUSABLE_GLYPH_PATTERN, (glyph) => SHAPES_BY_GLYPH[glyph] ?? glyph);
 }
 
+/** One edit leaves the first letter or the last two letters of a word intact. */
+function listShortKeys(word: string): string[] {
+  return [word.slice(0, 1), word.slice(-2)];
+}
+
 function addToIndex(synonymsByKey: Map<string, Synonym[]>, key: string, synonym: Synonym): void {
   const synonyms = synonymsByKey.get(key);
   if (synonyms) synonyms.push(synonym);
@@ -53,13 +61,15 @@ function addToIndex(synonymsByKey: Map<string, Synonym[]>, key: string, synonym:
 }
 
 function buildIndex(): SynonymIndex {
-  const index: SynonymIndex = { byPrefix: new Map(), bySuffix: new Map(), byShape: new Map() };
+  const index: SynonymIndex = { byPrefix: new Map(), bySuffix: new Map(), byShape: new Map(), byShortKey: new Map() };
   getLexicon().root.children?.forEach(({ senses }, text) => {
     for (const sense of senses.filter(({ meaning }) => GUESSED_ROLES.includes(meaning.role))) {
       const synonym = { text, meaning: sense.meaning, languageMask: sense.languageMask };
       addToIndex(index.byPrefix, text.slice(0, AFFIX_LENGTH), synonym);
       addToIndex(index.bySuffix, text.slice(-AFFIX_LENGTH), synonym);
       addToIndex(index.byShape, getShape(text), synonym);
+      if (text.length > MAX_SHORT_LENGTH) continue;
+      for (const key of listShortKeys(text)) addToIndex(index.byShortKey, key, synonym);
     }
   });
   return index;
@@ -76,11 +86,22 @@ function filterCandidates(word: string, predicate: (synonym: Synonym) => boolean
   return prefixMatches.concat(bySuffix.get(word.slice(-AFFIX_LENGTH))?.filter(predicate) ?? []);
 }
 
-/** "chlcken", "s0y". */
+/** Too many words are one edit from a three-letter word, so there only an allergen's lost or added letter counts. */
+function isMisspellingOf(word: string, { text, meaning }: Synonym): boolean {
+  const length = meaning.role === 'allergen' ? Math.max(word.length, text.length) : Math.min(word.length, text.length);
+  return length >= MIN_MISSPELLED_LENGTH && isOneEditApart(word, text);
+}
+
+/** "chlcken", "s0y", "crn". */
 function findMisspelledSynonyms(word: string): Synonym[] {
-  const sameShape = getIndex().byShape.get(getShape(word));
-  if (sameShape || word.length < MIN_MISSPELLED_LENGTH) return sameShape ?? [];
-  return filterCandidates(word, ({ text }) => text.length >= MIN_MISSPELLED_LENGTH && isOneEditApart(word, text));
+  const { byShape, byShortKey } = getIndex();
+  const sameShape = byShape.get(getShape(word));
+  if (sameShape) return sameShape;
+  const isMisspelled = (synonym: Synonym): boolean => isMisspellingOf(word, synonym);
+  const shortKeys = word.length <= MAX_SHORT_LENGTH ? listShortKeys(word) : [];
+  return filterCandidates(word, isMisspelled).concat(
+    ...shortKeys.map((key) => byShortKey.get(key)?.filter(isMisspelled) ?? []),
+  );
 }
 
 /** "Salzwiesenlamm", "Hühnerklein". */
@@ -90,7 +111,7 @@ function findCompoundSynonyms(word: string): Synonym[] {
     ({ text, languageMask }) =>
       Math.min(text.length, word.length - text.length) >= MIN_COMPOUND_PART_LENGTH &&
       (word.startsWith(text) || word.endsWith(text)) &&
-      COMPOUND_LANGUAGE_MASKS.some((mask) => (mask & languageMask) !== 0),
+      hasCompounds(languageMask),
   );
 }
 
@@ -127,6 +148,15 @@ function findEmbeddedSynonyms(word: string): Synonym[] {
   return [...synonyms];
 }
 
+/** Two words that have lost their space, of which the synonym is too short for `findEmbeddedSynonyms`: "rizcomplet". */
+function findJoinedSynonyms(word: string): Synonym[] {
+  return filterCandidates(word, ({ text, languageMask }) => {
+    if (!word.startsWith(text) && !word.endsWith(text)) return false;
+    const remainder = word.replace(text, '');
+    return remainder.length >= MIN_JOINED_WORD_LENGTH && findLemmas(remainder, languageMask).length > 0;
+  });
+}
+
 /** Removes a synonym that is part of another, so that "Bergbuchweizen" is not also "Weizen". */
 function keepLongest(synonyms: Synonym[]): Synonym[] {
   return synonyms.filter(({ text }) => !synonyms.some((other) => other.text !== text && other.text.includes(text)));
@@ -138,7 +168,11 @@ function createSense({ text, meaning, languageMask }: Synonym, word: string, kin
 
 /** Returns what the folded `word`, which is not in the vocabulary, may stand for. */
 export function guessSenses(word: string): GuessedSense[] {
-  const baseForms = [...new Set(COMPOUNDING_VOCABULARIES.flatMap((vocabulary) => listBaseForms(word, vocabulary)))];
+  const inflections = getLexicon().inflectionsByLastLetter.get(word.slice(-1)) ?? [];
+  const baseForms = listBaseForms(
+    word,
+    inflections.filter(({ languageMask }) => hasCompounds(languageMask)),
+  );
 
   // A short word without its ending is one edit from too many synonyms, so it loses only a plural "s".
   const stems = baseForms.filter((form) => form.length >= MIN_STRONG_LENGTH - 1 || `${form}s` === word);
@@ -147,7 +181,7 @@ export function guessSenses(word: string): GuessedSense[] {
 
   const compoundParts = keepLongest([word, ...baseForms].flatMap(findCompoundSynonyms));
   const fragments = [
-    ...keepLongest(findEmbeddedSynonyms(word)),
+    ...keepLongest([...findEmbeddedSynonyms(word), ...findJoinedSynonyms(word)]),
     ...findTruncatedSynonyms(word),
     ...findMisspelledParts(word),
   ];

@@ -1,8 +1,8 @@
 import type { LanguageMask, Lemma, Sense } from './types';
 import { VOCABULARIES } from '../vocabulary';
 import { FOREIGN_WORDS } from '../vocabulary/foreignWords';
-import { listBaseForms, splitWordList } from '../vocabulary/spelling';
-import type { Meaning, WordList } from '../vocabulary/types';
+import { getBaseForm, splitWordList } from '../vocabulary/spelling';
+import type { Inflection, Meaning, WordList } from '../vocabulary/types';
 
 /** A node of a trie whose edges are words. */
 export interface PhraseNode {
@@ -11,11 +11,16 @@ export interface PhraseNode {
   children?: Map<string, PhraseNode>;
 }
 
+interface SharedInflection extends Inflection {
+  languageMask: LanguageMask;
+}
+
 interface Lexicon {
   root: PhraseNode;
   /** Every word of every entry. */
   languageMasksByWord: Map<string, LanguageMask>;
   languageMasksByPrefix: Map<string, LanguageMask>;
+  inflectionsByLastLetter: Map<string, SharedInflection[]>;
 }
 
 const PREFIX_LENGTH = 3;
@@ -45,8 +50,28 @@ function addEntries(lexicon: Lexicon, wordList: WordList, meaning: Meaning, lang
   }
 }
 
+/** Merges the inflections that languages share, so that a word is looked up once for each. */
+function indexInflections(): Map<string, SharedInflection[]> {
+  const inflectionsByLastLetter = new Map<string, SharedInflection[]>();
+  VOCABULARIES.forEach((vocabulary, index) => {
+    for (const { ending, baseEnding } of vocabulary.inflections) {
+      const inflections = inflectionsByLastLetter.get(ending.slice(-1)) ?? [];
+      const shared = inflections.find((other) => other.ending === ending && other.baseEnding === baseEnding);
+      if (shared) shared.languageMask |= 1 << index;
+      else inflections.push({ ending, baseEnding, languageMask: 1 << index });
+      inflectionsByLastLetter.set(ending.slice(-1), inflections);
+    }
+  });
+  return inflectionsByLastLetter;
+}
+
 function buildLexicon(): Lexicon {
-  const lexicon: Lexicon = { root: { senses: [] }, languageMasksByWord: new Map(), languageMasksByPrefix: new Map() };
+  const lexicon: Lexicon = {
+    root: { senses: [] },
+    languageMasksByWord: new Map(),
+    languageMasksByPrefix: new Map(),
+    inflectionsByLastLetter: indexInflections(),
+  };
   const addTable = (
     table: 'allergens' | 'vagueTerms' | 'toxins' | 'words',
     createMeaning: (key: string) => object,
@@ -81,16 +106,15 @@ export function getSenses(word: string): Sense[] {
 
 /** Returns the vocabulary words in `allowedMask` that the folded `word` is or inflects, the exact one first. */
 export function findLemmas(word: string, allowedMask: LanguageMask = ALL_LANGUAGES_MASK): Lemma[] {
-  const { languageMasksByWord } = getLexicon();
+  const { languageMasksByWord, inflectionsByLastLetter } = getLexicon();
   const exactMask = (languageMasksByWord.get(word) ?? 0) & allowedMask;
   const lemmas: Lemma[] = exactMask === 0 ? [] : [{ text: word, languageMask: exactMask }];
-  VOCABULARIES.forEach((vocabulary, index) => {
-    const languageMask = allowedMask & (1 << index);
-    if (languageMask === 0) return;
-    for (const text of listBaseForms(word, vocabulary)) {
-      if (((languageMasksByWord.get(text) ?? 0) & languageMask) !== 0) lemmas.push({ text, languageMask });
-    }
-  });
+  for (const inflection of inflectionsByLastLetter.get(word.slice(-1)) ?? []) {
+    const text = (inflection.languageMask & allowedMask) === 0 ? undefined : getBaseForm(word, inflection);
+    if (text === undefined) continue;
+    const languageMask = (languageMasksByWord.get(text) ?? 0) & inflection.languageMask & allowedMask;
+    if (languageMask !== 0) lemmas.push({ text, languageMask });
+  }
   return lemmas;
 }
 

@@ -3,8 +3,11 @@ import {
   CONJUNCTION_ROLES,
   containsRole,
   getHeadingRole,
+  hasForeignWord,
   hasRole,
   isAsserted,
+  isFood,
+  isMeatSource,
   isSubstance,
   isUnknown,
   isVagueTerm,
@@ -24,6 +27,8 @@ const MIN_INGREDIENT_WORD_LENGTH = 3;
 /** A row of varieties ("salmon, tuna, cod") has none of these, and is shorter than this. */
 const RECIPE_ROLES: Role[] = ['vague', 'material', 'additive', 'percentage'];
 const MIN_LONG_LIST_FOOD_COUNT = 5;
+const MIN_RECIPE_ENTRY_COUNT = 3;
+const MIN_TITLED_RECIPE_ENTRY_COUNT = 2;
 /** A brand, a pack size, "number one ingredient". */
 const NAME_ROLES: Role[] = ['unknown', 'unit', 'listHeading'];
 const MARKETING_ROLES: Role[] = [...PROSE_ROLES, 'negationSuffix'];
@@ -83,6 +88,12 @@ function isDishName({ terms }: Segment): boolean {
   );
 }
 
+/** "Chicken", "salmon and rice". A food of one ingredient says more: "chicken breast", "100% chicken". */
+function isBareAnimalName({ terms }: Segment): boolean {
+  const alternates = terms.every((term, index) => (index % 2 === 0 ? isFood(term) : hasRole(term, ['and'])));
+  return alternates && terms.some(isMeatSource);
+}
+
 /** One or two foods without an amount, among the words of a pack's front, name a variety: "Salmon. For adult cats". */
 function isVarietyName(list: IngredientList, allSegments: Segment[]): boolean {
   const [entry, ...otherEntries] = listEntries(list).filter(({ terms }) =>
@@ -92,8 +103,10 @@ function isVarietyName(list: IngredientList, allSegments: Segment[]): boolean {
   if (list.segments.some((segment) => containsRole(segment, ['percentage']))) return false;
   if (otherEntries.length === 1)
     return list.segments.some((segment) => segment.depth === 0 && containsRole(segment, PROSE_ROLES));
+  const hasDeclarationDetail = allSegments.some(({ parent, section }) => parent === entry || section === 'analysis');
   return (
     isDishName(entry) ||
+    (isBareAnimalName(entry) && !hasDeclarationDetail) ||
     containsRole(entry, NAME_ROLES) ||
     allSegments.some((segment) => containsRole(segment, MARKETING_ROLES))
   );
@@ -104,14 +117,15 @@ function looksLikeRecipe(list: IngredientList): boolean {
   const { segments } = list;
   const entries = listEntries(list);
   if (countFoods(list) >= MIN_LONG_LIST_FOOD_COUNT) return true;
+  if (hasForeignWord(segments) && entries.length >= MIN_RECIPE_ENTRY_COUNT) return true;
   if (entries.slice(0, 2).some((entry) => containsRole(entry, [...PROSE_ROLES, 'negation']))) return false;
-  const minEntryCount = segments[0]?.delimiter === 'colon' ? 2 : 3;
+  const minEntryCount = segments[0]?.delimiter === 'colon' ? MIN_TITLED_RECIPE_ENTRY_COUNT : MIN_RECIPE_ENTRY_COUNT;
   return entries.length >= minEntryCount && segments.some((segment) => containsRole(segment, RECIPE_ROLES));
 }
 
 /** Returns the ingredient lists in a text. A very short one counts only under a heading, or as the text's opening. */
 export function findRecipes(segments: Segment[]): IngredientList[] {
-  const lists = groupLists(segments).filter((list) => countFoods(list) > 0);
+  const lists = groupLists(segments).filter((list) => countFoods(list) > 0 || hasForeignWord(list.segments));
   const hasHeadedList = lists.some(({ hasHeading }) => hasHeading);
   const isOpening = (list: IngredientList): boolean =>
     !hasHeadedList && list.segments[0] === segments[0] && !isVarietyName(list, segments);

@@ -8,6 +8,9 @@ const INLINE_TAG_PATTERN =
   /<\/?(?:a|b|i|u|em|strong|span|font|small|sup|sub|mark|table|tbody|td|th)(?:\s[^<>=]{1,40}=[^<>]{0,200})?>/gi;
 const INVISIBLE_CHARACTER_PATTERN = /\u00ad\n?|[_\u200b-\u200d\u2060\ufeff]/g;
 const LINE_BREAK_PATTERN = /\r\n?|[\u2028\u2029]/g;
+/** Three or more single letters, one space apart: "C H I C K E N". */
+const SPACED_LETTERS_PATTERN = /(?<![^\s,;:.([/-])[a-zà-ÿœ](?: [a-zà-ÿœ]){2,}(?![^\s,;:.*)\]/-])/gi;
+const VITAMIN_LETTERS_PATTERN = /^[a-ehky ]+$/i;
 const SPACE_PATTERN = /[^\S\n]{2,}|[^\S\n ]/g;
 const PADDED_LINE_BREAK_PATTERN = / \n ?|\n /g;
 // Before a conjunction the hyphen stands for an omitted word part: "Hühner- und Putenleber".
@@ -24,13 +27,18 @@ export function hasSeparator(line: string): boolean {
   return SEPARATOR_PATTERN.test(line.replace(BRACKET_PAIR_PATTERN, ' '));
 }
 
-/** Removes markup, and rejoins words that are hyphenated across a line break. */
+function joinSpacedLetters(letters: string): string {
+  return VITAMIN_LETTERS_PATTERN.test(letters) ? letters : letters.replaceAll(' ', '');
+}
+
+/** Removes markup, and rejoins words that are letter-spaced or hyphenated across a line break. */
 export function normalizeText(rawText: string): string {
   return decodeHTML(rawText)
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(BLOCK_TAG_PATTERN, '\n')
     .replace(INLINE_TAG_PATTERN, '')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(SPACED_LETTERS_PATTERN, joinSpacedLetters)
     .replace(SPACE_PATTERN, ' ')
     .replace(PADDED_LINE_BREAK_PATTERN, '\n')
     .replace(WRAPPED_WORD_PATTERN, '$1')

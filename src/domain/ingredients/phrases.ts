@@ -29,28 +29,38 @@ interface PhraseSide {
   source: Term | undefined;
 }
 
-/**
- * Whether the source belongs to something else: to another part where a comma is lost ("liver chicken fat",
- * "rice natural flavor"), to a flavour ("beef flavour broth") or to an unknown word ("salmon-style fish").
- */
+function isUnknownWord(term: Term): boolean {
+  return isUnknown(term) && term.end - term.start > MAX_PREPOSITION_LENGTH;
+}
+
+/** Whether `terms[sourceIndex]` belongs to something other than the vague term `terms[index]`. */
 function isOtherIngredient(terms: Term[], index: number, sourceIndex: number, modifiers: Term[]): boolean {
   const term = terms[index] as Term;
+  const isSourceAfter = sourceIndex > index;
   const nextWord = modifiers.find(
     (modifier) => hasRole(modifier, ['of', 'vague']) && !isVagueTerm(modifier, ['hydrolysate']),
   );
-  const isLinked = sourceIndex > index && hasRole(nextWord, ['of']);
+
+  // "beef flavour broth": the beef is only the flavour's.
   if (modifiers.some((modifier) => isVagueTerm(modifier, ['flavouring']))) return true;
-  if (isLinked || terms[sourceIndex]?.start === term.start) return false;
-  if (modifiers.some((other) => isUnknown(other) && other.end - other.start > MAX_PREPOSITION_LENGTH)) return true;
+  // "foie de porc", "Schweineleber".
+  const isLinked = (isSourceAfter && hasRole(nextWord, ['of'])) || terms[sourceIndex]?.start === term.start;
+  if (isLinked) return false;
+  // "salmon-style fish".
+  if (modifiers.some(isUnknownWord)) return true;
+  // "whole grain corn", "hydrolysed salmon protein".
   if (isGroupWord(term) || isVagueTerm(term, ['hydrolysate'])) return false;
-  if (sourceIndex > index)
+
+  // The remaining cases are two ingredients that have lost their comma.
+  if (isSourceAfter) {
+    // "liver chicken fat", "starch liver chicken".
     return hasRole(terms[sourceIndex + 1], ['vague']) || (nextWord !== undefined && nextWord.start !== term.start);
+  }
+  // "rice natural flavor".
   if (isVagueTerm(term, ['flavouring']) && hasRole(modifiers[0], ['descriptor'])) return true;
-  return (
-    hasRole(terms[sourceIndex - 1], ['of']) &&
-    hasRole(terms[sourceIndex - 2], ['vague']) &&
-    !hasRole(modifiers[0], ['of'])
-  );
+  // "graisse de porc foie".
+  const hasOwnPart = hasRole(terms[sourceIndex - 1], ['of']) && hasRole(terms[sourceIndex - 2], ['vague']);
+  return hasOwnPart && !hasRole(modifiers[0], ['of']);
 }
 
 function readPhraseSide(terms: Term[], index: number, step: 1 | -1): PhraseSide {

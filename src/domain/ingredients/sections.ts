@@ -3,6 +3,7 @@ import {
   containsRole,
   getHeadingRole,
   hasRole,
+  HEADING_ROLES,
   isAsserted,
   isFood,
   isSubstance,
@@ -22,6 +23,8 @@ const SECTIONS_BY_HEADING: Partial<Record<Role, Section>> = {
 };
 const NUTRIENT_IDS: VagueTermId[] = ['protein', 'fibre', 'fat', 'oil', 'oilsAndFats', 'starch'];
 const MIN_PROSE_WORD_COUNT = 4;
+const MAX_TITLE_SEGMENT_COUNT = 3;
+const NON_TITLE_ROLES: Role[] = ['percentage', 'additive', ...HEADING_ROLES];
 
 /** Whether `term` can be an analytical constituent as well as an ingredient. */
 export function isNutrient(term: Term): boolean {
@@ -68,6 +71,21 @@ function startsProse(segment: Segment, next: Segment | undefined): boolean {
     isClaim ||
     containsRole(segment, ['listHeading']) ||
     (terms.length >= MIN_PROSE_WORD_COUNT && terms.some(isUnknown))
+  );
+}
+
+/** Whether a recipe's title with commas starts at `index`: "Fillets with tuna, carrots and peas: tuna, water". */
+function startsLongTitle(segments: Segment[], index: number): boolean {
+  if (segments[index]?.delimiter !== 'sentenceEnd') return false;
+  const following = segments.slice(index + 1, index + 1 + MAX_TITLE_SEGMENT_COUNT);
+  const commaCount = following.findIndex(({ delimiter }) => delimiter !== 'comma');
+  const firstEntry = following[commaCount];
+  if (commaCount === 0 || firstEntry?.delimiter !== 'colon' || !hasIngredient(firstEntry)) return false;
+  const title = segments.slice(index, index + 1 + commaCount);
+  return (
+    title.some((segment) => containsRole(segment, ['with'])) &&
+    title.some((segment) => containsRole(segment, ['and'])) &&
+    !title.some((segment) => containsRole(segment, NON_TITLE_ROLES))
   );
 }
 
@@ -118,7 +136,9 @@ export function assignSections(segments: Segment[]): void {
   segments.forEach((segment, index) => {
     while ((openSections[openSections.length - 1]?.depth ?? 0) > segment.depth) openSections.pop();
     const current = openSections[openSections.length - 1]?.section ?? 'list';
-    segment.section = selectSection(current, segments[index - 1], segment, segments[index + 1]);
+    segment.section = startsLongTitle(segments, index)
+      ? 'prose'
+      : selectSection(current, segments[index - 1], segment, segments[index + 1]);
     if (segment.section !== current) openSections.push({ depth: segment.depth, section: segment.section });
   });
 }

@@ -23,7 +23,7 @@ export function createSegment(
   return { start, end, delimiter, depth, parent, tokens: [], terms: [], section: 'list', mentions: [] };
 }
 
-/** Splits normalized `text` at its delimiters.  */
+/** Splits normalized `text` at its delimiters. */
 export function splitSegments(text: string): Segment[] {
   const items = tokenizeText(text);
   replaceUnbalancedBrackets(items);

@@ -25,6 +25,10 @@ export function containsRole({ terms }: Segment, roles: Role[]): boolean {
   return false;
 }
 
+export function hasForeignWord(segments: Segment[]): boolean {
+  return segments.some((segment) => containsRole(segment, ['foreign']));
+}
+
 export function isVagueTerm(term: Term | undefined, ids: VagueTermId[]): boolean {
   return term?.meaning.role === 'vague' && ids.includes(term.meaning.id);
 }
@@ -46,6 +50,12 @@ export function getSourceFamily({ meaning }: Term): AllergenFamily | undefined {
     default:
       return undefined;
   }
+}
+
+/** Whether `term` names a mammal, a bird or a fish. */
+export function isMeatSource(term: Term): boolean {
+  const family = getSourceFamily(term);
+  return family === 'mammal' || family === 'poultry' || family === 'fish';
 }
 
 export function isSource(term: Term | undefined): boolean {

@@ -4,8 +4,8 @@ import type { Delimiter, Token } from './types';
 import { createRoleMorpheme, getWord } from './words';
 import { LETTERS } from '../vocabulary/spelling';
 
-// One digit between letters is a text recognition error, and stays in its word.
-const WORD_SOURCE = `[${LETTERS}]+(?:\\d[${LETTERS}]+)*`;
+// One digit or letter-like symbol between letters is a text recognition error, and stays in its word.
+const WORD_SOURCE = `[${LETTERS}]+(?:[\\d©¢€£$@][${LETTERS}]+)*`;
 const NUMBER_SOURCE = '\\d+(?:[.,]\\d+)*( ?%)?';
 const PUNCTUATION_SOURCE = '\\n+| [-–—] |[,;:.!?…()[\\]{}&+/•·|，、；（）]';
 // The end of a web address only separates. As a word, "com" would be read as a damaged "corn".
@@ -17,6 +17,8 @@ const TOKEN_PATTERN = new RegExp(
 /** Matches either period of "u.a.", given the three characters before the period and the two after it. */
 const INITIALISM_PATTERN = /^.(?:\.[a-z]\.|[^a-z][a-z]\.[a-z]\.)/i;
 const HYPHEN_GAPS = ['-', '- ', ' -', ' - ', ' -\n'];
+const CODE_GAPS = [' ', '-'];
+const VITAMIN_PATTERN = /vit[a-z]*\.? $/i;
 
 const OPENING_BRACKETS = '([{（';
 const CLOSING_BRACKETS = ')]}）';
@@ -31,10 +33,18 @@ function isKnownWord(word: string): boolean {
   return getWord(word).morphemes.every(({ senses }) => senses.length > 0);
 }
 
+/** "E322", "E 322". With a gap only a vague term counts, since "E 150" is more often an amount of vitamin E. */
+function isAdditiveCode(letter: Token, digits: Token, text: string): boolean {
+  if (letter.end === digits.start) return getSenses(letter.text + digits.text).length > 0;
+  if (letter.text !== 'e' || !CODE_GAPS.includes(text.slice(letter.end, digits.start))) return false;
+  if (VITAMIN_PATTERN.test(text.slice(Math.max(0, letter.start - 'vitamines '.length), letter.start))) return false;
+  return getSenses(letter.text + digits.text).some(({ meaning }) => meaning.role === 'vague');
+}
+
 /** Whether two tokens are one word: an additive's code ("E322"), or a hyphenation that lost its line break. */
 function isOneWord(first: Token, second: Token, text: string): boolean {
   if (first.kind !== 'word') return false;
-  if (first.end === second.start) return second.kind === 'number' && getSenses(first.text + second.text).length > 0;
+  if (second.kind === 'number') return isAdditiveCode(first, second, text);
   const gap = text.slice(first.end, second.start);
   if (second.kind !== 'word' || !HYPHEN_GAPS.includes(gap)) return false;
   const word = first.text + second.text;

@@ -81,7 +81,9 @@ export function getWord(printedText: string): Word {
   if (!word) {
     if (wordsByPrintedText.size >= MAX_CACHED_WORD_COUNT) wordsByPrintedText.clear();
     const foldedText = foldText(printedText);
-    word = { foldedText, morphemes: analyzeWord(foldedText) };
+    // Spellings that differ only in case or accents share one analysis.
+    word = wordsByPrintedText.get(foldedText) ?? { foldedText, morphemes: analyzeWord(foldedText) };
+    wordsByPrintedText.set(foldedText, word);
     wordsByPrintedText.set(printedText, word);
   }
   return word;

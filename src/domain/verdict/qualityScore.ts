@@ -2,10 +2,10 @@ import type { FoodAnalysis, QualityFacts, QualityLabel, QualityScore } from './t
 import { isUnrecognized } from '../ingredients/lists';
 import {
   containsRole,
-  getSourceFamily,
   hasRole,
   isAsserted,
   isFood,
+  isMeatSource,
   isPercentage,
   isSubstance,
   isVagueTerm,
@@ -21,9 +21,10 @@ const MAX_SHORT_LIST_ENTRY_COUNT = 10;
 const MIN_FAIR_SCORE = 40;
 const MIN_GOOD_SCORE = 70;
 
-const MEAT_FAMILIES = ['mammal', 'poultry', 'fish'];
 const VAGUE_MEAT_IDS: VagueTermId[] = ['meat', 'organ', 'game', 'animalDerivatives', 'animalProtein'];
-const MEAT_EXTRACT_IDS: VagueTermId[] = ['fat', 'oil', 'animalFat', 'oilsAndFats', 'broth', 'flavouring', 'gelatine'];
+/** These cost no points, however vague their source: "fish broth", "poultry flavour". */
+const MINOR_FORM_IDS: VagueTermId[] = ['broth', 'gravy', 'flavouring', 'gelatine', 'lecithin'];
+const MEAT_EXTRACT_IDS: VagueTermId[] = ['fat', 'oil', 'animalFat', 'oilsAndFats', ...MINOR_FORM_IDS];
 
 function isEntry(segment: Segment): boolean {
   if (segment.depth > 0) return false;
@@ -43,13 +44,18 @@ function isMeatEntry(entry: Segment): boolean {
   const terms = getMainTerms(entry).filter(({ isNegated }) => !isNegated);
   if (terms.some((term) => isVagueTerm(term, MEAT_EXTRACT_IDS))) return false;
   const isVagueMeat = entry.mentions.some(({ vagueTermId }) => vagueTermId && VAGUE_MEAT_IDS.includes(vagueTermId));
-  return isVagueMeat || terms.some((term) => MEAT_FAMILIES.includes(getSourceFamily(term) ?? ''));
+  return isVagueMeat || terms.some(isMeatSource);
 }
 
-function isVagueEntry({ mentions }: Segment): boolean {
-  return mentions.some(
+function isMinorForm(entry: Segment): boolean {
+  return !containsRole(entry, ['and']) && getMainTerms(entry).some((term) => isVagueTerm(term, MINOR_FORM_IDS));
+}
+
+function isVagueEntry(entry: Segment): boolean {
+  const hasVagueSubstance = entry.mentions.some(
     ({ vagueTermId, cause }) => vagueTermId && cause !== 'trace' && !VAGUE_TERMS[vagueTermId].isMinor,
   );
+  return hasVagueSubstance && !isMinorForm(entry);
 }
 
 function isSugar(term: Term): boolean {

@@ -13,6 +13,9 @@ import type { Allergen, AllergenId } from '../allergens';
 import type { Mention } from '../ingredients/types';
 import { foldPhrase } from '../vocabulary/spelling';
 
+/** Owners type several allergens into one field: "BHA, BHT". A comma between digits separates nothing. */
+const FREE_TEXT_SEPARATOR_PATTERN = /[;/]|,(?!\d)/;
+
 function listCoveredAllergenIds({ mentions }: AnalyzedIngredient): AllergenId[] {
   const idLists = mentions.filter(({ cause }) => cause === 'vagueTerm').map(({ allergenIds }) => allergenIds);
   return idLists.reduce((union, ids) => union.concat(ids.filter((id) => !union.includes(id))), []);
@@ -51,9 +54,14 @@ function findCatalogueHits({ ingredients }: FoodAnalysis, allergy: VerdictAllerg
   return hits;
 }
 
-function findFreeTextHits({ ingredients }: FoodAnalysis, allergy: VerdictAllergy, phrase: string): Hit[] {
+function containsAnyPhrase(text: string, phrases: string[]): boolean {
+  const paddedText = ` ${foldPhrase(text)} `;
+  return phrases.some((phrase) => paddedText.includes(` ${phrase} `));
+}
+
+function findFreeTextHits({ ingredients }: FoodAnalysis, allergy: VerdictAllergy, phrases: string[]): Hit[] {
   return ingredients
-    .filter(({ searchText }) => ` ${foldPhrase(searchText)} `.includes(` ${phrase} `))
+    .filter(({ searchText }) => containsAnyPhrase(searchText, phrases))
     .map((ingredient) => createHit(ingredient, allergy, ingredient.isTrace ? 'trace' : 'freeText', []));
 }
 
@@ -63,8 +71,11 @@ function findHits(analysis: FoodAnalysis, allergy: VerdictAllergy): Hit[] | null
     const allergen = getAllergen(allergy.allergenId);
     return allergen ? findCatalogueHits(analysis, allergy, allergen) : null;
   }
-  const phrase = foldPhrase(allergy.freeText ?? '');
-  return phrase === '' ? null : findFreeTextHits(analysis, allergy, phrase);
+  const phrases = (allergy.freeText ?? '')
+    .split(FREE_TEXT_SEPARATOR_PATTERN)
+    .map(foldPhrase)
+    .filter((phrase) => phrase !== '');
+  return phrases.length === 0 ? null : findFreeTextHits(analysis, allergy, phrases);
 }
 
 function isMatch(hit: Hit): boolean {

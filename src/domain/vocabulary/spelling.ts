@@ -1,4 +1,4 @@
-import type { Vocabulary, WordList } from './types';
+import type { Inflection, WordList } from './types';
 
 /** The content of a character class for the letters of every script, combining accents included. */
 export const LETTERS =
@@ -8,6 +8,8 @@ const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const UNDECOMPOSABLE_LETTER_PATTERN = /[ßœæøłı]/g;
 const WORD_OR_NUMBER_PATTERN = new RegExp(`e\\d{3,4}|[${LETTERS}]+|\\d+`, 'g');
+/** The start of a folded additive code with a gap, "e 120", but not of the amount in "vitamin e 120 mg". */
+const SPACED_E_NUMBER_PATTERN = /\b(?<!vit[a-z]{0,6}\.? )e[ -](?=\d{3,4}\b(?! ?(?:mg|iu|ui|ie)\b))/g;
 const WORD_JOINER_PATTERN = /[-']/g;
 /** Shorter words list their own inflections, or "ein" would be a form of "Ei". */
 const MIN_BASE_FORM_LENGTH = 3;
@@ -25,7 +27,7 @@ export function foldText(text: string): string {
 
 /** Returns the folded words and numbers of `text`, joined by single spaces. */
 export function foldPhrase(text: string): string {
-  return foldText(text).match(WORD_OR_NUMBER_PATTERN)?.join(' ') ?? '';
+  return foldText(text).replace(SPACED_E_NUMBER_PATTERN, 'e').match(WORD_OR_NUMBER_PATTERN)?.join(' ') ?? '';
 }
 
 /** Returns the folded entries of `wordList`. */
@@ -34,15 +36,16 @@ export function splitWordList(wordList: WordList): string[] {
   return entries.map((entry) => entry.trim()).filter((entry) => entry !== '');
 }
 
+/** Returns the folded `word` without `inflection`, or undefined if that does not apply. */
+export function getBaseForm(word: string, { ending, baseEnding }: Inflection): string | undefined {
+  if (!word.endsWith(ending)) return undefined;
+  const baseForm = word.slice(0, -ending.length) + baseEnding;
+  return baseForm.length >= MIN_BASE_FORM_LENGTH ? baseForm : undefined;
+}
+
 /** Returns each form that the folded `word` could be an inflection of. The forms need not be real words. */
-export function listBaseForms(word: string, { inflections }: Vocabulary): string[] {
-  const baseForms: string[] = [];
-  for (const { ending, baseEnding } of inflections) {
-    if (!word.endsWith(ending)) continue;
-    const baseForm = word.slice(0, -ending.length) + baseEnding;
-    if (baseForm.length >= MIN_BASE_FORM_LENGTH) baseForms.push(baseForm);
-  }
-  return baseForms;
+export function listBaseForms(word: string, inflections: Inflection[]): string[] {
+  return inflections.map((inflection) => getBaseForm(word, inflection)).filter((baseForm) => baseForm !== undefined);
 }
 
 /** Whether one insertion, deletion, substitution or transposition turns `first` into `second`. */

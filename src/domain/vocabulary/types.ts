@@ -70,10 +70,15 @@ export interface GrammarWords {
 
 export type WordRole = keyof IngredientWords | keyof GrammarWords;
 
+/** Replaces a folded word's ending to give its base form: "ies" by "y". */
+export interface Inflection {
+  ending: string;
+  baseEnding: string;
+}
+
 export interface Vocabulary {
   language: string;
-  /** Each replaces a folded word's ending to give its base form: "ies" by "y". */
-  inflections: { ending: string; baseEnding: string }[];
+  inflections: Inflection[];
   /** Whether the language writes compounds as one word. */
   hasCompounds: boolean;
   allergens: AllergenSynonyms;

@@ -10,6 +10,7 @@ export type VagueTermId =
   | 'animalDerivatives'
   | 'animalFat'
   | 'broth'
+  | 'gravy'
   | 'gelatine'
   | 'animalProtein'
   | 'hydrolysate'
@@ -96,6 +97,13 @@ export const VAGUE_TERMS: Record<VagueTermId, VagueTerm> = {
     narrowedBy: ['game', 'vegetables'],
     byOrigin: { plantOrigin: 'vegetables' },
     isPart: true,
+    isMinor: true,
+  },
+  gravy: {
+    mayContain: MEAT_IDS,
+    specifiedBy: ANY_SOURCE,
+    byOrigin: { animalOrigin: 'broth', plantOrigin: 'vegetables' },
+    isGeneric: true,
     isMinor: true,
   },
   gelatine: { mayContain: MEAT_IDS, specifiedBy: ANIMALS, isMinor: true },

@@ -13,6 +13,8 @@ describe('the ingredient of a hit', () => {
     ['Rice\nChicken fat\nSalt', 'Chicken fat'],
     ['Rice, dried\nchicken, salt', 'dried\nchicken'],
     ['Rice, chick-\nen fat, salt', 'chicken fat'],
+    ['Rice, C H I C K E N  F A T, salt', 'CHICKEN FAT'],
+    ['Rice, chicken with vitamins A D E, salt', 'chicken with vitamins A D E'],
     ['Rice, _chicken_ fat*, salt', 'chicken fat'],
     ['<p>Rice, <span class="allergen">chicken</span> fat</p>', 'chicken fat'],
     ['Reis &amp; Mais, H&uuml;hnerfett', 'Hühnerfett'],

@@ -36,6 +36,8 @@ describe('computeQualityScore', () => {
     ['Meat (60% beef), rice', 0],
     ['Beef 30% (heart 30%), rice', 0],
     ['Beef 30%, beef broth 30%, beef fat 30%', 0],
+    ['Duck 40%, duck gravy 20%, rice', 0],
+    ['Fillets with tuna, carrots and peas: tuna 60%, carrots, minerals', 10],
     ['With beef: beef 30%, minerals. With lamb: lamb 30%, minerals.', 0],
   ])('gives "%s" %i points for its meat percentage', (text, expectedPoints) => {
     expect(getPoints(text, 'highMeatPercentage')).toBe(expectedPoints);
@@ -45,6 +47,8 @@ describe('computeQualityScore', () => {
     ['Meat and animal derivatives (liver, poultry), rice', -10],
     ['Meat, cereals', -20],
     ['Meat, cereals, vegetables, oils and fats', -30],
+    ['Beef, fish broth, poultry flavour, vegetable stock', 0],
+    ['Meat in gravy, meat and broth', -20],
     ['Beef, natural flavour, gelatine, lecithin, broth', 0],
   ])('gives "%s" %i points for its vague terms', (text, expectedPoints) => {
     expect(getPoints(text, 'vagueTerms')).toBe(expectedPoints);

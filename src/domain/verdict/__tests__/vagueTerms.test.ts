@@ -167,11 +167,38 @@ describe('a source', () => {
   });
 });
 
+describe('the additive code of lecithin', () => {
+  it.each([
+    ['emulsifier E 322', 'orange'],
+    ['E-322', 'orange'],
+    ['vitamin E 322 mg', 'green'],
+  ])('makes "%s" %s for soy', (ingredient, expectedColor) => {
+    expect(getIngredientColor(ingredient, 'soy')).toBe(expectedColor);
+  });
+});
+
+describe('gravy', () => {
+  it.each([
+    ['gravy', 'chicken', 'orange'],
+    ['vegetable gravy', 'soy', 'orange'],
+    ['vegetable gravy', 'chicken', 'green'],
+    ['duck gravy', 'chicken', 'green'],
+    ['duck in gravy', 'chicken', 'green'],
+  ])('makes "%s" for %s %s', (ingredient, allergenId, expectedColor) => {
+    expect(getIngredientColor(ingredient, allergenId)).toBe(expectedColor);
+  });
+});
+
 describe('a damaged word', () => {
   it.each([
     ['Lamb, millet, carrots, chlcken, salt', 'chicken'],
     ['Lamb, millet, carrots, ch1cken, salt', 'chicken'],
     ['Lamb, millet, carrots, chic ken, salt', 'chicken'],
+    ['Lamb, millet, carrots, chi©ken, salt', 'chicken'],
+    ['Lamb, millet, carrots, crn syrup, salt', 'corn'],
+    ['Agneau, riz, carottes, sjoa, sel', 'soy'],
+    ['Agneau, pois, carottes, rniz, sel', 'rice'],
+    ['Agneau, pois, carottes, rizcomplet, sel', 'rice'],
     ['Lamb, millet, carrots, s0y, salt', 'soy'],
     ['Lamb, millet, carrots, com, salt', 'corn'],
     ['Lamb, millet, carrots, rnilk powder, salt', 'dairy'],
@@ -191,6 +218,7 @@ describe('a damaged word', () => {
     ['pear', 'pea'],
     ['mango', 'beef'],
     ['oats', 'goat'],
+    ['steel cut oats', 'beef'],
   ])('is not assumed for the known word "%s" and %s', (ingredient, allergenId) => {
     expect(getIngredientColor(ingredient, allergenId)).toBe('green');
   });

@@ -65,6 +65,9 @@ describe('a free-text allergy', () => {
     ['Agneau, céleri', 'Celeri'],
     ['Lamb, guar-gum', 'guar gum'],
     ['Lamb, colour (E120)', 'e120'],
+    ['Lamb, colour (E 120)', 'E120'],
+    ['Lamb, colour (E120)', 'E-120'],
+    ['Lamb, BHT', 'BHA, BHT'],
     ['Lamb, Red 40', 'red 40'],
   ])('is red on "%s" for "%s"', (text, freeText) => {
     expect(checkFreeText(text, freeText)).toMatchObject({ color: 'red', hits: [{ cause: 'freeText' }] });
@@ -72,6 +75,7 @@ describe('a free-text allergy', () => {
 
   it.each([
     ['Lamb, rosemary', 'rose'],
+    ['Lamb, rice, vitamin E 120 mg', 'E120'],
     ['Lamm, Huhn', 'chicken'],
     ['Lamb, rice. No added carrageenan.', 'carrageenan'],
   ])('is green on "%s" for "%s"', (text, freeText) => {

@@ -34,7 +34,8 @@ export const GRAMMAR_WORDS: GrammarWords = {
     Rasse, Alter, Aktivität, Zimmertemperatur, zimmerwarm, Kühlschrank, öffnen, bereitstellen, bereitstehen, Aufdruck,
     Hersteller, GmbH, geeignet, empfohlen, empfehlen, sollte, immer, stets, wird, werden, hat, Belohnung, Leckerli,
     Leckerchen, Snack, Mahlzeit, Mindesthaltbarkeitsdatum, helfen, Schlemmer, Meerschwein, Meerschweinchen,
-    Nassfutter, Trockenfutter, Auswahl`,
+    Nassfutter, Trockenfutter, Auswahl, beste Zutaten, besten Zutaten, feinsten Zutaten, hochwertigen Zutaten,
+    ausgewählten Zutaten`,
   abbreviation: 'mind, ca, bzw, inkl, getr, u, z, pfl, pflanzl',
   unit: 'IE, KBE',
   descriptor: `
@@ -58,6 +59,7 @@ export const GRAMMAR_WORDS: GrammarWords = {
     Brei, Quell, Grütze, Rund, Lang, Ur, Edel, Land, Berg, Alpen, Wiese, Bach, Fluss, Nord, Atlantik, Pazifik, Alaska,
     Barbarie, Suppe, Kau, Gesamt, End, Beta, Brauerei, Herstellung, Erzeugung, Landwirtschaft, artgerecht, gewonnen,
     leicht, hoch, verdaulich, schier, saftig, reichhaltig, sedimentär, organisch, Schweiz, Schweizer, Jus, warm,
-    Himalaya, Stein, ernährungsphysiologisch, Stange, mit Knochen, mit Haut, mit Fell`,
+    Himalaya, Stein, ernährungsphysiologisch, Stange, mit Knochen, mit Haut, mit Fell, aschearm,
+    niedrigem Molekulargewicht, niedermolekular`,
   denial: 'nicht',
 };

@@ -43,7 +43,8 @@ export const GRAMMAR_WORDS: GrammarWords = {
     allergen, allergy, hypoallergenic, main ingredients, key ingredients, times, refrigerator, profile, table, indoor,
     meet, date, full of, low in, read more, ingredients include, first ingredient, active ingredients, batch no,
     lot no, bulldog, goldfish, stage, rise, diabetes, diet, junior, sterilised, sterilized, neutered, sensitive,
-    canine, feline, gourmet, multipack, grainless, guinea pig`,
+    canine, feline, gourmet, multipack, grainless, guinea pig, best ingredients, finest ingredients,
+    quality ingredients, selected ingredients, delicious ingredients`,
   abbreviation: 'min, max, approx, incl, vit',
   unit: 'g, kg, mg, mcg, µg, ug, gr, ml, IU, kcal, kJ, MJ, CFU, ppm, oz, lb, gram, lbs',
   descriptor: `
@@ -77,6 +78,6 @@ export const GRAMMAR_WORDS: GrammarWords = {
     Scandinavian, Mediterranean, Iberian, Aberdeen, North, outdoor, reared, bred, line, responsibly, locally,
     ethically, ripe, grown, antibiotic, hormone, bartlett, gut, live weight, petal, Himalayan, manuka, direct, medium,
     chain, erecta, longa, common, wholemeal, malted, with bone, with ground bone, with skin, crunchy, crispy, soft,
-    moist`,
+    moist, steel, low molecular weight, esterified`,
   denial: 'not, cannot, guarantee, guaranteed',
 };

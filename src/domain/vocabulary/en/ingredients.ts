@@ -44,9 +44,9 @@ export const INGREDIENT_WORDS: IngredientWords = {
     birch, ashwagandha, astragalus, devil's claw, eugenia, rosmarinus, camellia, vitis, mentha, shidigera,
     canary seed, cat grass, lemon rind, orange rind, bladderwrack, maple, maitake, cordyceps, lion's mane, trametes,
     huckleberry, boysenberry, aronia, teff, taro, bee, passion, jackfruit, dragon fruit, kiwifruit, linden,
-    elderflower, cocoyam, coltsfoot, poppy, golden rod, panax`,
+    elderflower, cocoyam, coltsfoot, poppy, golden rod, panax, carob bean, guar bean, vanilla bean, St John's wort`,
   material: `
-    water, salt, mineral, honey, molasses, syrup, vinegar, cider, jelly, gravy, sauce, clay, limestone, chalk,
+    water, salt, mineral, honey, molasses, syrup, vinegar, cider, jelly, sauce, clay, limestone, chalk,
     charcoal, cellulose, lignocellulose, pollen, propolis, beeswax, soda, earth, dolomite, diatomite, treacle, brine`,
   sugar: 'sugar, caramel, sucrose, caramelised sugar, glucose syrup, E150',
   additive: `
@@ -84,5 +84,5 @@ export const INGREDIENT_WORDS: IngredientWords = {
     sulfonyl, methane, polysorbate, amylase, protease, lipase, cellulase, bacteria, flora, pediococcus, acidilactici,
     fermentum, delbrueckii, bifidum, rhamnosus, helveticus, lactis, thermophilum, thermophilus, streptococcus,
     postbiotic, filler, Fe, Cu, Mn, Zn, cream of tartar, triglyceride, lipoic, glucoheptonate, dimethylpyrimidinol,
-    silico, aluminate`,
+    silico, aluminate, STPP, palmitic, stearic, oligopeptide, TSPP`,
 };

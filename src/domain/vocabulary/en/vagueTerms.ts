@@ -3,7 +3,9 @@ import type { VagueTermSynonyms } from '../types';
 export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   poultry: 'feather, bird, giblet, gizzard, wing',
   game: 'game',
-  meat: 'meat, sausage, jerky, steak, mince, meatball, burger, frankfurter, hamburger, meatloaf, kebab, meaty',
+  meat: `
+    meat, sausage, jerky, steak, mince, meatball, burger, frankfurter, hamburger, meatloaf, kebab, meaty, haggis,
+    black pudding, MDM`,
   organ: `
     liver, heart, kidney, lung, spleen, tripe, stomach, offal, organ, viscera, blood, plasma, haemoglobin, hemoglobin,
     bone, marrow, marrowbone, cartilage, trachea, gullet, tongue, neck, carcass, frame, tendon, sinew, hide, rawhide,
@@ -15,6 +17,7 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
     meat and animal derivatives, meat and animal by-products, meat and meat by-products, meat and derivatives`,
   animalFat: 'tallow, suet, dripping',
   broth: 'broth, stock, bouillon, consommé',
+  gravy: 'gravy',
   gelatine: 'gelatine, gelatin, collagen, E441',
   animalProtein: 'digest',
   hydrolysate: 'hydrolysate, hydrolyzate, hydrolysed, hydrolyzed, hydrolised, hydrolized, autolysate',
@@ -27,9 +30,9 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   seafood: 'seafood, sea food, surimi',
   fish: 'roe, caviar',
   flour: 'flour',
-  cereals: 'pasta, noodle, macaroni, spaghetti',
+  cereals: 'pasta, noodle, macaroni, spaghetti, DDGS',
   starch: 'starch, E1404, E1412, E1414, E1420, E1422, E1440, E1442, E1450',
-  vegetables: 'vegetables, legume, pulse, veg, veggie',
+  vegetables: 'vegetables, legume, pulse, veg, veggie, vegetable juice',
   vegetableDerivatives: 'oilseed, oilcake, oil cake, oil seed, press cake',
   bakery: 'bakery, breadcrumb, bread, biscuit, rusk, pastry, cracker, cookie, panko, dough, crumb',
   lecithin: 'lecithin, E322',

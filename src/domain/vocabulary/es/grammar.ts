@@ -28,7 +28,7 @@ export const GRAMMAR_WORDS: GrammarWords = {
     perro, gato, cachorro, gatito, mascota, adulto, alimento, pienso, completo, complementario, equilibrado,
     delicioso, sabroso, tu, nuestro, es, son, este, esta, ración, servir, conservar, lugar, ver, envase, día, peso,
     veterinario, fabricado, receta, siempre, disposición, cantidad, diaria, recomendada, actividad, edad, temperatura,
-    consumir, lote, raza, interior, comida, esterilizado`,
+    consumir, lote, raza, interior, comida, esterilizado, mejores ingredientes, principales ingredientes`,
   abbreviation: 'mín, aprox',
   unit: 'UI',
   descriptor: `
@@ -42,6 +42,6 @@ export const GRAMMAR_WORDS: GrammarWords = {
     preparado, seleccionado, extrusionado, extruido, fermentado, inactivado, purificado, hidrogenado, desodorizado,
     estabilizado, preservado, prensado, decorticado, partido, grueso, fino, gránulo, relleno, torta, cascarilla,
     raicilla, pipa, pared, celular, marrón, claro, oscuro, cervecería, forrajero, comestible, atlántico, campero,
-    bosque, contenido, vapor, organoléptico, aromático, mediterráneo, virgen, con hueso`,
+    bosque, contenido, vapor, organoléptico, aromático, mediterráneo, virgen, con hueso, bajo peso molecular`,
   denial: 'no',
 };

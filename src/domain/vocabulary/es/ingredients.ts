@@ -25,7 +25,7 @@ export const INGREDIENT_WORDS: IngredientWords = {
     berenjena, seta, yuca schidigera, extracto de yuca, heno, paja, forraje, alpiste, nuez, avellana, frutos secos,
     frutos rojos, frutos del bosque, pimentón, clavo, anís, laurel, melisa, milenrama, cola de caballo, sandía,
     melocotón, ciruela, cereza, higo, pepino, lechuga, acelga, nabo, chirivía, coliflor, repollo, puerro, champiñón,
-    zarzaparrilla, malvavisco, planta aromática, planta medicinal`,
+    zarzaparrilla, malvavisco, planta aromática, planta medicinal, olivo`,
   material: 'agua, sal, mineral, miel, melaza, jarabe, vinagre, salsa, arcilla, carbón, celulosa, lignocelulosa',
   sugar: 'azúcar, caramelo, sacarosa, azúcar caramelizado',
   additive: `
@@ -42,5 +42,6 @@ export const INGREDIENT_WORDS: IngredientWords = {
     bisulfato, bisulfito, difosfato, ortofosfato, mononitrato, clorhidrato, hidrocloruro, proteinato, glicinato,
     cianocobalamina, menadiona, triptófano, arginina, betaglucano, betacaroteno, polifenol, sepiolita, estabilizante,
     ligante, aglutinante, antifúngico, tetrasódico, dicálcico, bicálcico, monocálcico, tricálcico, nicotínico,
-    pantoténico, sórbico, láctico, linoleico, metil, sulfonil, metano, metilsulfonilmetano, carmín, carragenina`,
+    pantoténico, sórbico, láctico, linoleico, metil, sulfonil, metano, metilsulfonilmetano, carmín, carragenina,
+    nucleótido, bioflavonoide, clorofila`,
 };

@@ -35,7 +35,8 @@ export const GRAMMAR_WORDS: GrammarWords = {
     toujours, repas, quantité, journalière, recommandé, température, ouverture, abri, numéro, lot, usine, distribué,
     consommer, donner, donnez, laissez, veillez, gamelle, besoin, âge, mois, fois, raison, maison, service, doit,
     peut, grâce, convient, destiné, tableau, son poids, son alimentation, son âge, son activité, son organisme,
-    son bien-être, son système, son pelage, son repas, boisson, producteur, le fond, stockage, nourriture`,
+    son bien-être, son système, son pelage, son repas, boisson, producteur, le fond, stockage, nourriture,
+    meilleurs ingrédients, bons ingrédients, principaux ingrédients`,
   abbreviation: 'env, mini, p',
   unit: 'UI, Ul, UFC',
   descriptor: `
@@ -57,6 +58,7 @@ export const GRAMMAR_WORDS: GrammarWords = {
     assimilable, paroi, cellulaire, gousse, tige, écale, radicelle, rafle, pellicule, bouton, poivrée, musquée, frisé,
     officinal, fourrager, fourragère, sédimentaire, élevage, sol, Camargue, Bretagne, Norvège, norvégien, européen,
     européenne, Barbarie, corail, liquide, mou, moelleux, moelleuse, total, totalité, noble, aromatique, vapeur, four,
-    intestinal, organoleptique, façon, commun, avec os, son mélange, gemme`,
+    intestinal, organoleptique, façon, commun, avec os, son mélange, gemme, digeste, faible poids moléculaire,
+    bas poids moléculaire, arête, lèvres vertes, orles verts`,
   denial: 'pas, non garanti',
 };

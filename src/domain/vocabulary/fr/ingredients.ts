@@ -31,7 +31,7 @@ export const INGREDIENT_WORDS: IngredientWords = {
     mûrier, saule, serpolet, althée, harpagophytum, reine des prés, rose, oranger, cynorhodon, lespédèze, acajou,
     cajou, muscade, poivre, estragon, cerfeuil, ciboulette, laurier, sarriette, verveine, tilleul, bouleau, frêne,
     mauve, gentiane, houblon, pastèque, pruneau, datte, coing, radis, blette, endive, mâche, aubergine, bois, pin,
-    bambou, moutarde, chènevis, olivier, oseille`,
+    bambou, moutarde, chènevis, olivier, oseille, dent-de-lion, armoise, millepertuis, tussilage`,
   material: `
     eau, sel, minéral, miel, mélasse, sirop, vinaigre, gelée, sauce, argile, charbon, cellulose, craie, calcaire,
     plâtre, silex, cidre, minerai, terre de diatomée, fibre cellulosique`,
@@ -48,5 +48,5 @@ export const INGREDIENT_WORDS: IngredientWords = {
     dextrine, tocophéryle, rétinyle, cyanocobalamine, cholécalciférol, tétrasodique, pentasodique, disodique,
     monosodique, sodique, calcique, ferrique, sorbique, hyaluronique, arachidonique, soude, sulfure, stabilisateur,
     acidifiant, antiagglomérant, ferment, flore, saponine, curcumine, chlorophylle, caroténoïde, flavonoïde, zéolithe,
-    sépiolite, oligosaccharide, nutriment, OGM`,
+    sépiolite, oligosaccharide, nutriment, OGM, lactobacille`,
 };

@@ -16,7 +16,8 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   gelatine: 'gélatine, collagène',
   animalProtein: 'digestat',
   hydrolysate: 'hydrolysat, hydrolysé, hydrolisé, autolysat',
-  flavouring: "arôme, aromatisant, aromatisé, saveur, goût, substance aromatique, facteur d'appétence",
+  flavouring: `
+    arôme, aromatisant, aromatisé, saveur, goût, substance aromatique, facteur d'appétence, poudre appétente`,
   oilsAndFats: 'huile et graisse, graisse et huile, huile et matière grasse',
   fat: 'graisse, gras, matière grasse, lipide',
   oil: 'huile',

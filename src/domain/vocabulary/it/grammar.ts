@@ -29,7 +29,8 @@ export const GRAMMAR_WORDS: GrammarWords = {
     gustoso, tuo, vostro, nostro, sono, questo, istruzioni, razione, servire, somministrare, conservare, luogo, vedi,
     vedere, confezione, giorno, pasto, peso, veterinario, ricetta, sempre, disposizione, ciotola, quantità,
     giornaliera, lotto, scadenza, stabilimento, distribuito, temperatura, taglia, specie, età, preferibilmente,
-    consigli, sterilizzato, cibo`,
+    consigli, sterilizzato, cibo, prodotto in, migliore, migliori ingredienti, ottimi ingredienti,
+    principali ingredienti`,
   abbreviation: 'min',
   unit: 'UI',
   descriptor: `
@@ -45,6 +46,6 @@ export const GRAMMAR_WORDS: GrammarWords = {
     selezionato, certificato, granulo, filettino, straccetto, sfilaccetto, ripieno, sughetto, torta, pastazzo,
     radicella, marrone, arancione, dorato, piccolo, alimentare, atlantico, nordico, norvegese, allevato, terra,
     contenuto, totale, elevato, extravergine, piperita, officinale, alfa, forma, accuratamente, organolettici, sotto,
-    pinna, nello, cuticola, Pacifico, mediterraneo, con osso`,
+    pinna, nello, cuticola, Pacifico, mediterraneo, con osso, basso peso molecolare`,
   denial: 'non',
 };

@@ -26,7 +26,7 @@ export const INGREDIENT_WORDS: IngredientWords = {
     zucchina, zucchino, melanzana, fungo, fieno, paglia, foraggio, scagliola, noce, nocciola, piantaggine, achillea,
     altea, malva, melissa, lavanda, biancospino, olivello spinoso, artiglio del diavolo, chiodi di garofano, sambuco,
     ciliegia, albicocca, pesca, fico, anguria, cetriolo, lattuga, rapa, cavolfiore, frutti di bosco, papavero,
-    pianta aromatica, pianta officinale`,
+    pianta aromatica, pianta officinale, castagno`,
   material: `
     acqua, sale, minerale, miele, melassa, sciroppo, aceto, salsa, argilla, carbone, cellulosa, lignocellulosa`,
   sugar: 'zucchero, caramello, saccarosio, zucchero caramellato',

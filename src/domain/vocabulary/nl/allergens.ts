@@ -45,7 +45,7 @@ export const ALLERGEN_SYNONYMS: AllergenSynonyms = {
     melk, zuivel, wei, caseïne, caseïnaat, kaas, kazen, yoghurt, kwark, room, boter, lactose, biest, karnemelk, gouda,
     koemelk, geitenmelk, schapenmelk, geitenkaas, schapenkaas, rundercaseïne, runderbiest, paardenmelk, geitenyoghurt,
     slagroom, vla`,
-  insect: 'insect, larve, meelworm, krekel, soldaatvlieg',
+  insect: 'insect, larve, meelworm, krekel, soldaatvlieg, soldatenvlieg',
   grain: 'graan, granen',
   gluten: 'gluten',
   wheat: 'tarwe, spelt, triticale',

@@ -28,7 +28,8 @@ export const GRAMMAR_WORDS: GrammarWords = {
     hond, kat, katten, pup, dier, volwassen, volledig, aanvullend, voeding, diervoeder, heerlijk, lekker, uw, onze,
     wij, zijn, dit, deze, advies, serveren, bewaren, koel, houdbaar, zie, verpakking, dag, gewicht, dierenarts,
     geproduceerd, recept, altijd, zorg, voldoende, drinkwater, geschikt, hoeveelheid, leeftijd, maaltijd, aanbevolen,
-    behoefte, worden, wordt, heeft, beter, leven, gebruik, waarschuwing, tussendoortje, plaats, snack`,
+    behoefte, worden, wordt, heeft, beter, leven, gebruik, waarschuwing, tussendoortje, plaats, snack,
+    beste ingrediënten, hoogwaardige ingrediënten, belangrijkste ingrediënten`,
   abbreviation: 'o, ca',
   unit: 'IE, KVE',
   descriptor: `
@@ -43,6 +44,6 @@ export const GRAMMAR_WORDS: GrammarWords = {
     bestanddelen, grutten, dop, doppen, schroot, schilfer, vlies, granulaat, korrel, celwand, voeder, bakker, brouwer,
     geëxtrudeerd, geperst, koudgeperst, gepoft, geroosterd, gezuiverd, ontsuikerd, luchtgedroogd, gefermenteerd,
     verteerbaar, Atlantisch, Noors, Schots, Nederlands, tuin, veld, bos, weide, essentieel, essentiële, prebiotisch,
-    breuk, nat, vormig, met bot, met vacht`,
+    breuk, nat, vormig, met bot, met vacht, laag molecuulgewicht, laag moleculair gewicht`,
   denial: 'niet',
 };
