@@ -177,6 +177,10 @@ describe('the additive code of lecithin', () => {
   });
 });
 
+it('reads Dutch malt rootlets as a cereal product, not as carrots', () => {
+  expect(getIngredientColor('moutkiemwortels', 'barley')).toBe('orange');
+});
+
 describe('gravy', () => {
   it.each([
     ['gravy', 'chicken', 'orange'],

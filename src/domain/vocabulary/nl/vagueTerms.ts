@@ -32,5 +32,5 @@ export const VAGUE_TERM_SYNONYMS: VagueTermSynonyms = {
   protein: 'eiwit, eiwitten, proteïne',
   fibre: 'vezel',
   derivatives: 'bijproduct, bijprodukt, product, derivaat, derivaten',
-  bran: 'zemel, gries, mout, kiem, bloem',
+  bran: 'zemel, gries, mout, kiem, bloem, moutkiemwortel',
 };
