@@ -4,7 +4,13 @@ import type { SyncStatus } from '@/services/sync/syncStatus';
 
 import { sessionClosed } from './sessionSlice';
 
-const initialState: SyncStatus = { state: 'waiting', unsyncedCount: 0, refusedCount: 0, isPullComplete: false };
+const initialState: SyncStatus = {
+  state: 'waiting',
+  unsyncedCount: 0,
+  refusedCount: 0,
+  isPullComplete: false,
+  isRetrying: false,
+};
 
 export const syncSlice = createSlice({
   name: 'sync',

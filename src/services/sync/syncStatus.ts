@@ -11,6 +11,8 @@ export interface SyncStatus {
   refusedCount: number;
   /** False until the first pull has ended, and between the pages of a later one. Pets may be missing meanwhile. */
   isPullComplete: boolean;
+  /** Whether the last exchange of records failed, so that a retry is scheduled. */
+  isRetrying: boolean;
 }
 
 /** An attachment whose record is dirty is counted among the records. */
@@ -36,6 +38,7 @@ export async function loadSyncStatus(reader: SqlReader, lastError: AppError | nu
     unsyncedCount: dirtyCount + (await countQueuedUploads(reader)),
     refusedCount: (await listRefusals(reader)).length,
     isPullComplete: (await loadSyncState(reader)).isPullComplete === 1,
+    isRetrying: lastError !== null,
   };
   return { ...progress, state: computeState(progress, lastError) };
 }

@@ -25,6 +25,7 @@ it('reports waiting before the first response', async () => {
     unsyncedCount: 1,
     refusedCount: 0,
     isPullComplete: false,
+    isRetrying: false,
   });
 });
 
@@ -36,6 +37,7 @@ it('reports synced after a successful run', async () => {
     unsyncedCount: 0,
     refusedCount: 0,
     isPullComplete: true,
+    isRetrying: false,
   });
 });
 
