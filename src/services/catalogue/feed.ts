@@ -4,9 +4,6 @@ import type { Database, SqlReader } from '../database/Database';
 import { deleteProducts, upsertProducts } from '../database/products';
 import type { UserSession } from '../UserSession';
 
-/** A scan's lookup waits for at most one transaction of this many products. */
-const PRODUCTS_PER_TRANSACTION = 100;
-
 type CataloguePage = ApiSchemas['CataloguePage'];
 
 interface FeedState {
@@ -23,13 +20,10 @@ export async function getFeedState(reader: SqlReader): Promise<FeedState> {
   return { cursor: row?.cursor ?? null, isDownloaded: row?.isDownloaded === 1 };
 }
 
-/** The cursor is stored last, so an interrupted page is requested again. */
+/** The cursor commits with the products, so an interrupted page is requested again. */
 async function storePage(database: Database, page: CataloguePage): Promise<void> {
-  for (let offset = 0; offset < page.products.length; offset += PRODUCTS_PER_TRANSACTION) {
-    const products = page.products.slice(offset, offset + PRODUCTS_PER_TRANSACTION);
-    await database.runTransaction((transaction) => upsertProducts(transaction, products));
-  }
   await database.runTransaction(async (transaction) => {
+    await upsertProducts(transaction, page.products);
     await deleteProducts(transaction, page.removedBarcodes);
     await transaction.runAsync('UPDATE catalogueFeed SET cursor = ?, isDownloaded = isDownloaded OR ?', [
       page.cursor,

@@ -7,18 +7,21 @@ import type { Product } from '../database/products';
 
 export const SUMMARY_VERSION = `${ENGINE_VERSION}/${SPECIES_RULES_VERSION}`;
 
-const MAX_BATCH_SIZE = 100;
+const MAX_BATCH_SIZE = 250;
+/** Parsing yields to the event loop after this time. */
+const TIME_SLICE_MS = 12;
 /** Unlike `version <> ?`, this uses the index. */
 const OUTDATED_CONDITION = `(version < '${SUMMARY_VERSION}' OR version > '${SUMMARY_VERSION}')`;
 
 type ProductRow = Omit<Product, 'otherIngredientsTexts' | 'countries'> &
-  Record<'otherIngredientsTexts' | 'countries', string>;
+  Record<'otherIngredientsTexts' | 'countries' | 'previousVersion', string>;
 
 function createSummaryRow(row: ProductRow): Record<string, unknown> {
   const otherIngredientsTexts = JSON.parse(row.otherIngredientsTexts) as string[];
   const summary = summarizeFood(analyzeFood({ ...row, otherIngredientsTexts }));
   return {
     barcode: row.barcode,
+    previousVersion: row.previousVersion,
     searchText: foldSearchText(`${row.name} ${row.brand}`),
     species: row.species ?? inferFoodSpecies(row),
     countries: row.countries,
@@ -28,20 +31,30 @@ function createSummaryRow(row: ProductRow): Record<string, unknown> {
   };
 }
 
+async function createSummaryRows(productRows: ProductRow[]): Promise<Record<string, unknown>[]> {
+  const summaryRows: Record<string, unknown>[] = [];
+  let sliceStartTime = performance.now();
+  for (const productRow of productRows) {
+    if (performance.now() - sliceStartTime > TIME_SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve));
+      sliceStartTime = performance.now();
+    }
+    summaryRows.push(createSummaryRow(productRow));
+  }
+  return summaryRows;
+}
+
 /**
- * Reads one product at a time and outside a transaction, so that parsing holds up neither the JavaScript thread nor
- * the database for long. The summary of a product that changes meanwhile is discarded.
+ * Parses outside a transaction, so that no other query waits for it. The summary of a product that changes meanwhile
+ * is discarded.
  */
 async function summarizeBatch(database: Database, batchSize: number): Promise<void> {
-  const outdatedRows = await database.getAllAsync<{ barcode: string; version: string }>(
-    `SELECT barcode, version FROM productSummaries WHERE ${OUTDATED_CONDITION} LIMIT ?`,
+  const productRows = await database.getAllAsync<ProductRow>(
+    `SELECT products.*, version AS previousVersion FROM productSummaries CROSS JOIN products USING (barcode)
+     WHERE ${OUTDATED_CONDITION} LIMIT ?`,
     [batchSize],
   );
-  const summaryRows: Record<string, unknown>[] = [];
-  for (const { barcode, version } of outdatedRows) {
-    const productRow = await database.getFirstAsync<ProductRow>('SELECT * FROM products WHERE barcode = ?', [barcode]);
-    if (productRow) summaryRows.push({ ...createSummaryRow(productRow), previousVersion: version });
-  }
+  const summaryRows = await createSummaryRows(productRows);
   await database.runTransaction((transaction) =>
     transaction.runAsync(
       `REPLACE INTO productSummaries

@@ -5,6 +5,7 @@ import { baseApi } from '@/store/baseApi';
 import { buildAllergy, buildPet } from '@dev/testing/builders';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { buildPlan } from '@dev/testing/dietBuilders';
+import { installFakeTimers } from '@dev/testing/installFakeTimers';
 import { setIsConnected } from '@dev/testing/netInfoMock';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -75,6 +76,19 @@ describe('FoodSearchScreen', () => {
     await renderSearch({ eliminationPlan: [buildPlan({ petId })] });
 
     expect(await screen.findByText('Mila is on an elimination diet')).toBeOnTheScreen();
+  });
+
+  it('retries a download that failed while the phone stayed connected', async () => {
+    installFakeTimers();
+    const services = createTestServices();
+    services.server.setSwitches({ isOffline: true });
+    await renderSearch({}, services);
+    await screen.findByText('The foods aren’t here yet');
+
+    services.server.setSwitches({ isOffline: false });
+    await act(async () => jest.advanceTimersByTime(60_000));
+
+    expect(await screen.findByText('Salmon & Rice')).toBeOnTheScreen();
   });
 
   it('loads the catalogue on reconnect after an offline first launch', async () => {

@@ -1,13 +1,24 @@
 import { useEffect } from 'react';
 
-import { addForegroundListener, addReconnectListener } from '@/services/appLifecycle';
+import { addForegroundListener, addReconnectListener, useIsOnline } from '@/services/appLifecycle';
 import { requestCatalogueUpdate, useUpdateCatalogueQuery } from '@/store/catalogueApi';
 import { useAppDispatch } from '@/store/hooks';
 
-/** Updates the offline catalogue at launch, on foreground and on reconnect. */
+const RETRY_DELAY_MS = 60_000;
+
+/** Updates the offline catalogue at launch, on foreground and on reconnect, and retries a failed update. */
 export function useCatalogueUpdates(): void {
   const dispatch = useAppDispatch();
-  useUpdateCatalogueQuery(undefined, { selectFromResult: () => ({}) });
+  const isOnline = useIsOnline();
+  const { hasFailed } = useUpdateCatalogueQuery(undefined, {
+    selectFromResult: ({ isError }) => ({ hasFailed: isError }),
+  });
+
+  useEffect(() => {
+    if (!hasFailed || !isOnline) return;
+    const timer = setTimeout(() => dispatch(requestCatalogueUpdate()), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, hasFailed, isOnline]);
   useEffect(() => addForegroundListener(() => dispatch(requestCatalogueUpdate())), [dispatch]);
   useEffect(() => addReconnectListener(() => dispatch(requestCatalogueUpdate())), [dispatch]);
 }
