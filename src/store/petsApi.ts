@@ -17,10 +17,28 @@ interface SavePetArgument {
   photo?: PickedFile | null;
 }
 
-async function savePet(
-  { id, details, householdId, photo }: SavePetArgument,
-  { database, files, userId }: EndpointContext,
-): Promise<void> {
+const petListApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listPets: build.query<PetProfile[], void>({
+      queryFn: createQueryFn((_argument, { database }) => listPetProfiles(database)),
+      providesTags: ['pet', 'allergy'],
+    }),
+  }),
+});
+
+export const { useListPetsQuery } = petListApi;
+
+/**
+ * A mutation resolves before the refetch that its invalidation starts. Awaiting this in the mutation keeps the next
+ * screen from first showing a new pet as missing, or a pet without its new allergy.
+ */
+export async function updatePetListCache({ database, dispatch }: EndpointContext): Promise<void> {
+  const pets = await listPetProfiles(database);
+  dispatch(petListApi.util.updateQueryData('listPets', undefined, () => pets));
+}
+
+async function savePet({ id, details, householdId, photo }: SavePetArgument, context: EndpointContext): Promise<void> {
+  const { database, files, userId } = context;
   const replacedPhoto = await database.runTransaction(async (transaction) => {
     const previous = await findRecord(transaction, 'pet', id);
     const previousPhotoId = previous?.photoAttachmentId ?? null;
@@ -39,6 +57,7 @@ async function savePet(
     return previousPhoto;
   });
   if (replacedPhoto) await deleteAttachmentFiles(files, [replacedPhoto]);
+  await updatePetListCache(context);
 }
 
 async function deletePet(petId: string, { database, files }: EndpointContext): Promise<void> {
@@ -49,12 +68,8 @@ async function deletePet(petId: string, { database, files }: EndpointContext): P
   await deleteAttachmentFiles(files, attachments);
 }
 
-export const { useDeletePetMutation, useListPetsQuery, useSavePetMutation } = baseApi.injectEndpoints({
+export const { useDeletePetMutation, useSavePetMutation } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listPets: build.query<PetProfile[], void>({
-      queryFn: createQueryFn((_argument, { database }) => listPetProfiles(database)),
-      providesTags: ['pet', 'allergy'],
-    }),
     savePet: build.mutation({ queryFn: createQueryFn(savePet), invalidatesTags: ['pet', 'attachment'] }),
     deletePet: build.mutation({ queryFn: createQueryFn(deletePet), invalidatesTags: RECORD_TYPES }),
   }),
