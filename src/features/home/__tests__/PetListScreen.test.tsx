@@ -25,6 +25,14 @@ describe('PetListScreen', () => {
     expect(await screen.findByText(/will appear when you’re connected/)).toBeOnTheScreen();
   });
 
+  it('leads an invited user without pets to the household', async () => {
+    const { user } = await renderApp();
+
+    await user.press(await screen.findByRole('button', { name: 'I have an invite code' }));
+
+    expect(await screen.findByRole('button', { name: /^Join/ })).toBeOnTheScreen();
+  });
+
   it('lists a due check-in under Today', async () => {
     const pet = buildPet();
     const plan = buildPlan({ petId: pet.id, startDate: addLocalDays(getToday(), -22) });

@@ -59,5 +59,6 @@ export const pets: typeof englishPets = {
     title: 'Ganz schön ruhig hier',
     message: 'Füge deinen Hund oder deine Katze hinzu, und Plum prüft jedes Etikett.',
     action: 'Erstes Tier hinzufügen',
+    joinHousehold: 'Ich habe einen Einladungscode',
   },
 };

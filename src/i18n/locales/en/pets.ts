@@ -53,5 +53,6 @@ export const pets = {
     title: 'It’s quiet in here',
     message: 'Add your dog or cat, and Plum will check every label for them.',
     action: 'Add your first pet',
+    joinHousehold: 'I have an invite code',
   },
 };
