@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAllergy, buildPet } from '@dev/testing/builders';
+import { deliverRemoteEdit } from '@dev/testing/deliverRemoteEdit';
 import { renderApp } from '@dev/testing/renderApp';
 
 function renderProfile({ isReadOnly = false } = {}) {
@@ -69,6 +70,22 @@ describe('allergy screens', () => {
     await user.press(await screen.findByRole('button', { name: 'Keep editing' }));
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Itchy ears');
+  });
+
+  it('keeps a status that another phone changed while the note was typed', async () => {
+    const pet = buildPet();
+    const allergy = buildAllergy({ petId: pet.id, status: 'suspected' });
+    const app = await renderApp({
+      route: { name: 'AllergyProfile', params: { petId: pet.id } },
+      records: { pet: [pet], allergy: [allergy] },
+    });
+    await app.user.press(screen.getByRole('button', { name: /Chicken/ }));
+    await app.user.paste(screen.getByLabelText('Note'), 'Itchy ears');
+    await deliverRemoteEdit(app, { allergy: [{ ...allergy, status: 'confirmed' }] });
+
+    await app.user.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(await screen.findByText('Vet-confirmed · Itchy ears')).toBeOnTheScreen();
   });
 
   it('offers no Add button for a read-only pet', async () => {

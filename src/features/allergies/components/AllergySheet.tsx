@@ -13,6 +13,7 @@ import {
   useMutationFeedback,
 } from '@/components';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { mergeEdits } from '@/domain/mergeEdits';
 import type { Allergy } from '@/domain/records';
 import { trimToNull } from '@/domain/text';
 import { formatAllergy } from '@/i18n/allergens';
@@ -39,11 +40,14 @@ export function AllergySheet({ petId, choice, allergy, onClose, onSaved }: Aller
   const [deleteAllergy] = useDeleteAllergyMutation();
   const [id] = useState(() => allergy?.id ?? createRecordId());
   const allergen = formatAllergy(choice);
+  const latestValues = { status: allergy?.status ?? 'suspected', note: allergy?.note ?? '' };
+  const [initialValues] = useState(latestValues);
 
   const formik = useFormik({
-    initialValues: { status: allergy?.status ?? 'suspected', note: allergy?.note ?? '' },
+    initialValues,
     validationSchema: object({ note: createTextSchema(MAX_NOTE_LENGTH) }),
-    async onSubmit({ status, note }) {
+    async onSubmit(values) {
+      const { status, note } = mergeEdits({ original: initialValues, edited: values, latest: latestValues });
       const mutation = saveAllergy({ ...choice, id, petId, status, note: trimToNull(note) });
       if (await reportMutation(mutation, { message: t('allergies.saved', { allergen }) })) onSaved();
     },

@@ -10,14 +10,16 @@ import { Button, EmptyState, ListRow, NavigationHeader, Pill, RowGroup, Screen }
 import { joinDetails } from '@/domain/text';
 import { MissingPetScreen, ReadOnlyBanner } from '@/features/pets';
 import { formatAllergy } from '@/i18n/allergens';
-import { useAccount } from '@/store/hooks';
+import { useAccount, useAppDispatch } from '@/store/hooks';
 import { usePet, usePetSelection } from '@/store/petHooks';
+import { runSync } from '@/store/syncThunks';
 import type { ScreenProps } from '@/types/navigation';
 
 import { AllergySheet } from '../components/AllergySheet';
 
 export function AllergyProfileScreen({ navigation, route }: ScreenProps<'AllergyProfile'>): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { petId } = route.params;
   const pet = usePet(petId);
   const { isPro } = useAccount();
@@ -39,6 +41,7 @@ export function AllergyProfileScreen({ navigation, route }: ScreenProps<'Allergy
 
   return (
     <Screen
+      onRefresh={() => dispatch(runSync())}
       header={<NavigationHeader title={t('allergies.profileTitle', { name: pet.name })} />}
       footer={
         !pet.isReadOnly && (

@@ -16,7 +16,9 @@ import { joinDetails } from '@/domain/text';
 import { useDietStatusLine } from '@/features/eliminationDiet';
 import { useHealthSummary } from '@/features/healthRecords';
 import { formatPetAge, MissingPetScreen, PetAvatar, ReadOnlyBanner } from '@/features/pets';
+import { useAppDispatch } from '@/store/hooks';
 import { usePet, usePetSelection } from '@/store/petHooks';
+import { runSync } from '@/store/syncThunks';
 import { spacing } from '@/theme';
 import type { PetsStackParamList } from '@/types/navigation';
 
@@ -26,6 +28,7 @@ import { FeatureTile } from '../components/FeatureTile';
 export function PetOverviewScreen({ route }: NativeStackScreenProps<PetsStackParamList, 'PetOverview'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { petId } = route.params;
   const pet = usePet(petId);
   const { selectPet } = usePetSelection();
@@ -40,6 +43,7 @@ export function PetOverviewScreen({ route }: NativeStackScreenProps<PetsStackPar
 
   return (
     <Screen
+      onRefresh={() => dispatch(runSync())}
       header={
         <NavigationHeader
           action={

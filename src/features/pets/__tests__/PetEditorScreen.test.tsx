@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { selectRecords } from '@/services/database/records';
 import { buildAllergy, buildPet } from '@dev/testing/builders';
+import { deliverRemoteEdit } from '@dev/testing/deliverRemoteEdit';
 import { renderApp } from '@dev/testing/renderApp';
 
 function renderEditor(pet, options = {}) {
@@ -70,6 +71,30 @@ describe('PetEditorScreen', () => {
 
     expect(await screen.findByText('Add your first pet')).toBeOnTheScreen();
     expect(await selectRecords(getSession().database, 'allergy', 'TRUE')).toEqual([]);
+  });
+
+  it('keeps a field that another phone changed while the form was open', async () => {
+    const pet = buildPet();
+    const app = await renderEditor(pet);
+    await app.user.paste(screen.getByLabelText('Name'), 'Luna');
+    await deliverRemoteEdit(app, { pet: [{ ...pet, vetPhone: '020 7946 0142' }] });
+
+    await app.user.press(screen.getByRole('button', { name: 'Save' }));
+    await screen.findByText('Luna is saved');
+
+    const pets = await selectRecords(app.getSession().database, 'pet', 'TRUE');
+    expect(pets).toMatchObject([{ name: 'Luna', vetPhone: '020 7946 0142' }]);
+  });
+
+  it('closes without a question after another phone deleted the pet', async () => {
+    const pet = buildPet();
+    const app = await renderEditor(pet);
+    await app.user.paste(screen.getByLabelText('Name'), 'Luna');
+    await deliverRemoteEdit(app, { pet: [{ ...pet, deletedAt: new Date().toISOString() }] });
+
+    await app.user.press(await screen.findByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText('Add your first pet')).toBeOnTheScreen();
   });
 
   it('offers no Save button for a read-only pet', async () => {

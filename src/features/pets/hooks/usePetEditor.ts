@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useDiscardGuard, useMutationFeedback } from '@/components';
+import { mergeEdits } from '@/domain/mergeEdits';
 import type { Pet } from '@/domain/records';
 import { createRecordId } from '@/services/ids';
 import { useAccount } from '@/store/hooks';
@@ -31,12 +32,14 @@ export function usePetEditor(pet: Pet | undefined): PetEditor {
   const [savePet] = useSavePetMutation();
   const [deletePet] = useDeletePetMutation();
   const [petId] = useState(() => pet?.id ?? createRecordId());
+  const latestValues = createPetFormValues(pet, canAddHouseholdPet);
+  const [initialValues] = useState(latestValues);
 
   const formik = useFormik({
-    initialValues: createPetFormValues(pet, canAddHouseholdPet),
+    initialValues,
     validationSchema: createPetSchema,
     async onSubmit(values) {
-      const details = parsePetFormValues(values);
+      const details = parsePetFormValues(mergeEdits({ original: initialValues, edited: values, latest: latestValues }));
       const mutation = savePet({
         id: petId,
         details,

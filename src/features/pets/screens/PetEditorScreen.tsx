@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormSubmitButton, NavigationHeader, Screen } from '@/components';
+import type { PetProfile } from '@/services/database/pets';
 import { usePet } from '@/store/petHooks';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -14,12 +15,10 @@ import { PetSharingField } from '../components/PetSharingField';
 import { ReadOnlyBanner } from '../components/ReadOnlyBanner';
 import { usePetEditor } from '../hooks/usePetEditor';
 
-export function PetEditorScreen({ route }: ScreenProps<'PetEditor'>): ReactElement {
+function PetForm({ pet }: { pet: PetProfile | undefined }): ReactElement {
   const { t } = useTranslation();
-  const pet = usePet(route.params?.petId);
   const { formik, confirmDeletion } = usePetEditor(pet);
   const isReadOnly = pet?.isReadOnly ?? false;
-  if (route.params && !pet) return <MissingPetScreen />;
 
   return (
     <FormikProvider value={formik}>
@@ -35,4 +34,9 @@ export function PetEditorScreen({ route }: ScreenProps<'PetEditor'>): ReactEleme
       </Screen>
     </FormikProvider>
   );
+}
+
+export function PetEditorScreen({ route }: ScreenProps<'PetEditor'>): ReactElement {
+  const pet = usePet(route.params?.petId);
+  return route.params && !pet ? <MissingPetScreen /> : <PetForm pet={pet} />;
 }
