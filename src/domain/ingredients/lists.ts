@@ -106,7 +106,7 @@ function isVarietyName(list: IngredientList, allSegments: Segment[]): boolean {
   const hasDeclarationDetail = allSegments.some(({ parent, section }) => parent === entry || section === 'analysis');
   return (
     isDishName(entry) ||
-    (isBareAnimalName(entry) && !hasDeclarationDetail) ||
+    (listEntries(list).length === 1 && isBareAnimalName(entry) && !hasDeclarationDetail) ||
     containsRole(entry, NAME_ROLES) ||
     allSegments.some((segment) => containsRole(segment, MARKETING_ROLES))
   );

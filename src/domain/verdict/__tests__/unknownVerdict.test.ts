@@ -58,6 +58,7 @@ describe.each([
     'unrecognizedIngredient',
     [
       'Zorblax, rice, minerals',
+      'Rabbit and potato, zorblax',
       'lamb meal rice pea protein oil carrots pea fibre salt',
       'Agneau, riz, carottes, blÃ©, sel',
       'Agneau, riz, carottes, ma?s, sel',
