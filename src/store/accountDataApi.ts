@@ -1,17 +1,10 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
-
 import { getToday } from '@/domain/dates';
 import { serializeAccountData } from '@/services/database/accountExport';
 import { countUnsentSubmissions } from '@/services/database/submissions';
 import { loadSyncStatus } from '@/services/sync/syncStatus';
 
-import { baseApi, createQueryFn, type EndpointContext, runOperation } from './baseApi';
-import type { Account, SessionState } from './sessionSlice';
-import { deleteSession } from './sessionThunks';
-import type { StoreContext } from './StoreContext';
-import { runSync } from './syncThunks';
-
-const SIGN_OUT_TIMEOUT_MS = 3000;
+import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
+import type { Account } from './sessionSlice';
 
 export interface UnsentCounts {
   /** Records and file uploads. */
@@ -37,33 +30,3 @@ export const { useExportAccountDataMutation, useLazyCountUnsentDataQuery } = bas
     exportAccountData: build.mutation({ queryFn: createQueryFn(exportAccountData) }),
   }),
 });
-
-/** These operations cannot be mutations, because `deleteSession` aborts every running endpoint. */
-type SessionEndThunk = ThunkAction<
-  Promise<{ data?: unknown; error?: unknown }>,
-  { session: SessionState },
-  StoreContext,
-  UnknownAction
->;
-
-export function signOut(): SessionEndThunk {
-  return (dispatch, _getState, { session }) =>
-    runOperation(async () => {
-      // Neither a network error nor a 401, which would close the session first, may prevent the local deletion.
-      await session?.http
-        .post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS, validateStatus: () => true })
-        .catch(() => undefined);
-      await dispatch(deleteSession());
-    });
-}
-
-export function deleteAccount(): SessionEndThunk {
-  return (dispatch, _getState, { session }) =>
-    runOperation(async () => {
-      if (!session) throw new Error('deleteAccount requires an open session');
-      // The household keeps its pets, so their unsynced changes are pushed first.
-      await dispatch(runSync());
-      await session.http.delete('/me');
-      await dispatch(deleteSession());
-    });
-}

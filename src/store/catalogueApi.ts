@@ -9,6 +9,7 @@ import {
 import { hasOutdatedSummaries, refreshSummaries } from '@/services/catalogue/summaries';
 
 import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
+import { supersedeRefusedSubmissions } from '@/services/database/submissions';
 
 /** An open search shows new results after this many summaries. */
 const SUMMARIES_PER_INVALIDATION = 500;
@@ -24,6 +25,9 @@ async function updateCatalogue(_argument: void, context: EndpointContext): Promi
   const { database, dispatch } = context;
   try {
     await downloadCatalogue(context, () => dispatch(baseApi.util.invalidateTags(['product'])));
+    if (await database.runTransaction(supersedeRefusedSubmissions)) {
+      dispatch(baseApi.util.invalidateTags(['product', 'submission']));
+    }
   } finally {
     // A new engine version outdates every summary, also while the phone is offline.
     do {

@@ -5,6 +5,7 @@ import { createAppError } from '@/services/api/AppError';
 import { findFoodSources, findProduct, type Product, storeLookupResult } from '@/services/database/products';
 
 import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
+import { supersedeRefusedSubmissions } from '@/services/database/submissions';
 
 async function fetchProduct(http: AxiosInstance, barcode: string): Promise<Product | null> {
   try {
@@ -23,9 +24,10 @@ async function refreshProduct(
   const hasChanged = await database.runTransaction(async (transaction) => {
     const previousProduct = await findProduct(transaction, barcode);
     await storeLookupResult(transaction, barcode, product);
+    await supersedeRefusedSubmissions(transaction);
     return JSON.stringify(await findProduct(transaction, barcode)) !== JSON.stringify(previousProduct);
   });
-  if (hasChanged) dispatch(baseApi.util.invalidateTags(['product']));
+  if (hasChanged) dispatch(baseApi.util.invalidateTags(['product', 'submission']));
   return { isFound: product !== null };
 }
 

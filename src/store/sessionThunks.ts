@@ -55,21 +55,27 @@ export function loadSession(): SessionThunk {
 
 export function startSession(account: Account, token: string): SessionThunk {
   return async (dispatch, getState, { services }) => {
-    if (getState().session.account?.id !== account.id) await services.notifications.cancelAllNotifications();
-    await services.tokenStorage.setToken(token);
+    if (getState().session.account?.id !== account.id) {
+      dispatch(accountRemoved());
+      await services.notifications.cancelAllNotifications();
+    }
     await dispatch(openSession(account, token));
+    // The token is stored last, so that an interruption cannot pair it with the previous account.
+    await services.tokenStorage.setToken(token);
     dispatch(updatePreferences({ hasSignedInBefore: true }));
   };
 }
 
 /** Closes the session and removes the user's data from this phone. */
 export function deleteSession(): SessionThunk {
-  return async (dispatch, _getState, { services, session }) => {
-    if (!session) return;
+  return async (dispatch, getState, { services }) => {
+    // The account outlives a session that a 401 has already closed.
+    const { account } = getState().session;
+    if (!account) return;
     await dispatch(closeSession());
     dispatch(accountRemoved());
     dispatch(baseApi.util.resetApiState());
     await services.notifications.cancelAllNotifications();
-    await deleteUserData(services, session.userId);
+    await deleteUserData(services, account.id);
   };
 }

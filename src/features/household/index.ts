@@ -1,2 +1,3 @@
 export { UserAvatar } from './components/UserAvatar';
+export { usePushBeforeLeaving } from './hooks/usePushBeforeLeaving';
 export { groupPetsByScope } from './utils/groupPetsByScope';

@@ -1,4 +1,5 @@
 export { BarcodeField } from './components/BarcodeField';
 export { IngredientsField } from './components/IngredientsField';
+export { WholeListField } from './components/WholeListField';
 export { describeVerdict, type VerdictDescription } from './utils/describeVerdict';
 export { createBarcodeSchema, createIngredientsSchema } from './utils/foodSchemas';

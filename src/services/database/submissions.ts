@@ -148,3 +148,14 @@ export async function deleteSubmissions(
   for (const { barcode } of submissions) await updatePendingProduct(transaction, barcode);
   return submissions;
 }
+
+const SUPERSEDED_CONDITION = `status = 'refused' AND EXISTS (
+  SELECT 1 FROM products
+  WHERE products.barcode = submissions.barcode AND source = 'community' AND updatedAt > submissions.createdAt)`;
+
+/** A refused text is never reviewed, so it must not hide a newer approved one. Returns whether any was superseded. */
+export async function supersedeRefusedSubmissions(transaction: Transaction): Promise<boolean> {
+  const submissions = await selectSubmissions(transaction, SUPERSEDED_CONDITION);
+  for (const { id } of submissions) await updateSubmission(transaction, id, { status: 'superseded' });
+  return submissions.length > 0;
+}

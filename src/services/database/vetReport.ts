@@ -55,7 +55,7 @@ export async function loadReportRecords(reader: SqlReader, { petId, startDate }:
        sum(tolerance = 'good') AS goodCount, sum(tolerance = 'mild') AS mildCount, sum(tolerance = 'bad') AS badCount,
        count(*) OVER () AS foodCount, sum(sum(tolerance != 'good')) OVER () AS reactionCount
      FROM diaryEntries WHERE deletedAt IS NULL AND petId = ? AND date >= ?
-     GROUP BY coalesce(productBarcode, personalFoodId, lower(foodText))
+     GROUP BY coalesce(personalFoodId, productBarcode, lower(foodText))
      ORDER BY badCount DESC, mildCount DESC, lastDate DESC LIMIT ?`,
     [petId, startTimestamp, MAX_FOOD_COUNT],
   );

@@ -2,12 +2,8 @@ import { pullSubmissions } from './pullSubmissions';
 import { pushPhotos, pushTexts } from './pushSubmissions';
 import type { SubmissionSession } from './SubmissionSession';
 import type { AppError } from '../api/AppError';
-import { selectSubmissions, updateSubmission } from '../database/submissions';
+import { supersedeRefusedSubmissions } from '../database/submissions';
 import { createScheduler } from '../sync/scheduler';
-
-const SUPERSEDED_CONDITION = `status = 'refused' AND EXISTS (
-  SELECT 1 FROM products
-  WHERE products.barcode = submissions.barcode AND source = 'community' AND updatedAt > submissions.createdAt)`;
 
 /** Neither is called after the session's signal has aborted. */
 interface QueueCallbacks {
@@ -20,14 +16,6 @@ interface QueueCallbacks {
 export interface SubmissionQueue {
   /** Resolves to the run's error, or null. A failed run is retried, and photos upload afterwards. */
   syncSubmissions(): Promise<AppError | null>;
-}
-
-/** A refused text is never reviewed, so it must not hide a newer approved one from its author. */
-async function markSupersededSubmissions({ database }: SubmissionSession, onChange: () => void): Promise<void> {
-  for (const { id } of await selectSubmissions(database, SUPERSEDED_CONDITION)) {
-    await database.runTransaction((transaction) => updateSubmission(transaction, id, { status: 'superseded' }));
-    onChange();
-  }
 }
 
 /** Texts and photos each have a scheduler, so that a slow upload delays neither a text nor a decision. */
@@ -43,7 +31,7 @@ export function createSubmissionQueue(
   }
 
   async function exchangeTexts(): Promise<void> {
-    await markSupersededSubmissions(session, reportChange);
+    if (await session.database.runTransaction(supersedeRefusedSubmissions)) reportChange();
     try {
       await pushTexts(session, reportChange);
     } finally {

@@ -215,6 +215,20 @@ describe('AccountDeletionScreen', () => {
     expect(await listStoredPets(services)).toEqual([]);
   });
 
+  it('warns a household member of unsent changes', async () => {
+    const { user } = await renderApp({
+      route,
+      services: createOfflineServices(),
+      account: { householdId: '00000000-0000-4000-8000-0000000000b0' },
+      prepareSession: ({ database }) =>
+        database.runTransaction((transaction) => saveRecord(transaction, 'pet', buildPet())),
+    });
+
+    await pressButtons(user, 'Delete my account', 'Delete for good');
+
+    expect(await screen.findByText('Some changes aren’t backed up')).toBeOnTheScreen();
+  });
+
   it('keeps the data when the request fails', async () => {
     const services = createOfflineServices();
     const { user } = await renderApp({ route, services, records: { pet: [buildPet()] } });

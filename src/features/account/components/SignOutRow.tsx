@@ -6,9 +6,10 @@ import { ActivityIndicator } from 'react-native';
 import { ListRow, useConfirm, useMutationFeedback, useToast } from '@/components';
 import { formatList } from '@/i18n/format';
 import { getErrorMessage } from '@/services/api/getErrorMessage';
-import { signOut, type UnsentCounts, useLazyCountUnsentDataQuery } from '@/store/accountDataApi';
+import { type UnsentCounts, useLazyCountUnsentDataQuery } from '@/store/accountDataApi';
 import { useAppDispatch } from '@/store/hooks';
 import { useAppTheme } from '@/theme';
+import { signOut } from '@/store/accountThunks';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();

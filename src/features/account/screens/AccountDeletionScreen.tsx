@@ -13,11 +13,12 @@ import {
   useMutationFeedback,
 } from '@/components';
 import { useManageSubscription } from '@/features/subscription';
-import { deleteAccount } from '@/store/accountDataApi';
 import { useAccount, useAppDispatch } from '@/store/hooks';
 
 import { DeletionSummary } from '../components/DeletionSummary';
 import { ExportRow } from '../components/ExportRow';
+import { usePushBeforeLeaving } from '@/features/household';
+import { deleteAccount } from '@/store/accountThunks';
 
 export function AccountDeletionScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +26,8 @@ export function AccountDeletionScreen(): ReactElement {
   const confirm = useConfirm();
   const reportMutation = useMutationFeedback();
   const manageSubscription = useManageSubscription();
-  const { email, isPro } = useAccount();
+  const pushChanges = usePushBeforeLeaving();
+  const { email, householdId, isPro } = useAccount();
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
@@ -37,7 +39,10 @@ export function AccountDeletionScreen(): ReactElement {
     });
     if (!isConfirmed) return;
     setIsDeleting(true);
-    await reportMutation(dispatch(deleteAccount()), { message: t('account.deletion.done') });
+    // A household keeps its pets, so their unsent changes are pushed first.
+    if (!householdId || (await pushChanges())) {
+      await reportMutation(dispatch(deleteAccount()), { message: t('account.deletion.done') });
+    }
     setIsDeleting(false);
   }
 

@@ -23,6 +23,8 @@ function OutcomeContent({ outcome }: { outcome: CleanupOutcome }): ReactElement 
       );
     case 'lostTerms':
       return <Banner tone="error" message={t('aiHelp.cleanup.lostTerms', { terms: formatList(outcome.labels) })} />;
+    case 'unverifiable':
+      return <Banner tone="error" message={t('aiHelp.cleanup.unverifiable')} />;
     case 'noList':
       return <Banner tone="warning" message={t('aiHelp.cleanup.noList')} />;
     case 'failed':

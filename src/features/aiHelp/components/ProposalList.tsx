@@ -10,7 +10,8 @@ import { formatList } from '@/i18n/format';
 import { AssistantIntro } from './AssistantIntro';
 import { ProposalCard } from './ProposalCard';
 import type { ProposalReview } from '../hooks/useAllergenAssistant';
-import { getAllergenKey, type Proposal } from '../utils/resolveProposals';
+import { type Proposal } from '../utils/resolveProposals';
+import { getAllergenKey } from '@/domain/allergenChoices';
 
 interface ProposalListProps {
   pet: Pet;

@@ -10,7 +10,8 @@ import type { Allergy } from '@/domain/records';
 import { useProposeAllergensMutation } from '@/store/aiApi';
 
 import { useAiAccess } from './useAiAccess';
-import { getAllergenKey, type Proposal, type ResolvedProposals, resolveProposals } from '../utils/resolveProposals';
+import { type Proposal, type ResolvedProposals, resolveProposals } from '../utils/resolveProposals';
+import { getAllergenKey } from '@/domain/allergenChoices';
 
 export interface ProposalReview {
   proposal: Proposal;

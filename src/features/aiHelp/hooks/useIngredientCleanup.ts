@@ -7,10 +7,12 @@ import { useProposeIngredientsMutation } from '@/store/aiApi';
 import { usePets } from '@/store/petHooks';
 
 import { useAiAccess } from './useAiAccess';
+import { dropsUnreadableText } from '../utils/dropsUnreadableText';
 
 export type CleanupOutcome =
   | { kind: 'cleaned'; cleanedText: string }
   | { kind: 'lostTerms'; labels: string[] }
+  | { kind: 'unverifiable' }
   | { kind: 'noList' }
   | { kind: 'failed'; error: unknown };
 
@@ -40,7 +42,8 @@ export function useIngredientCleanup(name: string): IngredientCleanupState {
     const cleanedText = data.ingredients.join(', ');
     const allergies = pets.flatMap((pet) => pet.allergies);
     const labels = listLostTermLabels(text, cleanedText, allergies);
-    return labels.length > 0 ? { kind: 'lostTerms', labels } : { kind: 'cleaned', cleanedText };
+    if (labels.length > 0) return { kind: 'lostTerms', labels };
+    return dropsUnreadableText(text, cleanedText) ? { kind: 'unverifiable' } : { kind: 'cleaned', cleanedText };
   }
 
   return {

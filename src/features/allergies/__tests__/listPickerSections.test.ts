@@ -18,6 +18,10 @@ describe('listPickerSections', () => {
     expect(listChoices('cat', 'Huhn').filter((choice) => choice.freeText)).toEqual([]);
   });
 
+  it('offers the catalogue allergen first for a longer ingredient name', () => {
+    expect(listChoices('cat', 'chicken protein')[0].allergenId).toBe('chicken');
+  });
+
   it('searches each term of a typed list', () => {
     const allergenIds = listChoices('cat', 'beef, wheat and soy').map((choice) => choice.allergenId);
 

@@ -7,7 +7,7 @@ import { ALLERGENS, coversAllergen } from '@/domain/allergens';
 import { i18n } from '@/i18n';
 import { formatAllergen, formatAllergy, formatInlineLabel } from '@/i18n/allergens';
 
-import type { AllergenChoice } from '../utils/listPickerSections';
+import type { AllergenChoice } from '@/domain/allergenChoices';
 
 const MEMBER_EXAMPLE_COUNT = 2;
 

@@ -20,7 +20,7 @@ import { formatAllergy } from '@/i18n/allergens';
 import { createRecordId } from '@/services/ids';
 import { useDeleteAllergyMutation, useSaveAllergyMutation } from '@/store/allergiesApi';
 
-import type { AllergenChoice } from '../utils/listPickerSections';
+import type { AllergenChoice } from '@/domain/allergenChoices';
 
 const STATUSES = ['suspected', 'confirmed'] as const;
 

@@ -12,12 +12,11 @@ import type { ScreenProps } from '@/types/navigation';
 
 import { AllergenChoiceRow } from '../components/AllergenChoiceRow';
 import { AllergySheet } from '../components/AllergySheet';
-import { type AllergenChoice, listPickerSections } from '../utils/listPickerSections';
+import { listPickerSections } from '../utils/listPickerSections';
+import { type AllergenChoice, getAllergenKey } from '@/domain/allergenChoices';
 
-function findAllergy(allergies: Allergy[], { allergenId, freeText }: AllergenChoice): Allergy | undefined {
-  return allergies.find(
-    (allergy) => allergy.allergenId === allergenId && allergy.freeText?.toLowerCase() === freeText?.toLowerCase(),
-  );
+function findAllergy(allergies: Allergy[], choice: AllergenChoice): Allergy | undefined {
+  return allergies.find((allergy) => getAllergenKey(allergy) === getAllergenKey(choice));
 }
 
 export function AllergenPickerScreen({ navigation, route }: ScreenProps<'AllergenPicker'>): ReactElement {
@@ -53,7 +52,7 @@ export function AllergenPickerScreen({ navigation, route }: ScreenProps<'Allerge
           <RowGroup>
             {choices.map((choice) => (
               <AllergenChoiceRow
-                key={choice.allergenId ?? choice.freeText}
+                key={getAllergenKey(choice)}
                 choice={choice}
                 isAdded={findAllergy(pet.allergies, choice) !== undefined}
                 onPress={() => selectChoice(choice)}

@@ -143,6 +143,17 @@ describe('session', () => {
     expect(await screen.findByText('Add your first pet')).toBeOnTheScreen();
   });
 
+  it('does not open the previous user’s data after another user’s sign-in was interrupted', async () => {
+    const app = await renderExpiredSession(buildPet());
+    jest.spyOn(app.services.sqlDriver, 'openDatabaseAsync').mockRejectedValueOnce(new Error('disk I/O error'));
+    await signIn(app, 'moderator@bowlwise.test');
+    await screen.findByText(/Check that it has free space/);
+
+    await launchApp(app.services);
+
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+  });
+
   it('recovers on retry when the database could not be opened', async () => {
     const { services } = await renderApp({ records: { pet: [buildPet()] } });
     jest.spyOn(services.sqlDriver, 'openDatabaseAsync').mockRejectedValueOnce(new Error('disk I/O error'));

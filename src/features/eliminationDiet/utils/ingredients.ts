@@ -1,6 +1,7 @@
-import { ALLERGENS, coversAllergen, getAllergen } from '@/domain/allergens';
+import { ALLERGENS } from '@/domain/allergens';
 import type { Allergy } from '@/domain/records';
-import { analyzeFood, computeVerdict, summarizeFood, type VerdictAllergy } from '@/domain/verdict';
+import { analyzeFood, computeVerdict, type VerdictAllergy } from '@/domain/verdict';
+import { type AllergenChoice, coversChoice, parseAllergenChoices } from '@/domain/allergenChoices';
 
 export function isSameName(firstName: string, secondName: string | null | undefined): boolean {
   return firstName.trim().toLowerCase() === secondName?.trim().toLowerCase();
@@ -15,26 +16,11 @@ export function parseIngredient(typedText: string): string {
   return allergen?.id ?? typedText.trim();
 }
 
-/** Returns the most specific allergens that `ingredient` names: "duck breast" is duck, and not poultry. */
-export function listIngredientAllergenIds(ingredient: string): string[] {
-  if (getAllergen(ingredient)) return [ingredient];
-  const namedIds = summarizeFood(analyzeFood({ ingredientsText: ingredient })).namedAllergenIds;
-  return namedIds.filter((id) => !namedIds.some((otherId) => otherId !== id && coversAllergen(id, otherId)));
-}
-
 /** Returns the allergies that a reaction to `ingredient` suggests and that `allergies` does not cover yet. */
-export function listUnrecordedAllergies(
-  ingredient: string,
-  allergies: Allergy[],
-): Pick<Allergy, 'allergenId' | 'freeText'>[] {
-  const allergenIds = listIngredientAllergenIds(ingredient);
-  if (allergenIds.length === 0) {
-    const isRecorded = allergies.some(({ freeText }) => isSameName(ingredient, freeText));
-    return isRecorded ? [] : [{ allergenId: null, freeText: ingredient }];
-  }
-  return allergenIds
-    .filter((id) => !allergies.some(({ allergenId }) => allergenId !== null && coversAllergen(allergenId, id)))
-    .map((allergenId) => ({ allergenId, freeText: null }));
+export function listUnrecordedAllergies(ingredient: string, allergies: Allergy[]): AllergenChoice[] {
+  return parseAllergenChoices(ingredient).filter(
+    (choice) => !allergies.some((allergy) => coversChoice(allergy, choice)),
+  );
 }
 
 /** Returns the first of `allergies` for which a label that lists `typedText` would be red or orange. */

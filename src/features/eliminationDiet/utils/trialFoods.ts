@@ -4,7 +4,8 @@ import { analyzeFood, summarizeFood } from '@/domain/verdict';
 import type { Diet } from '@/services/database/diets';
 
 import { listRunningChallenges } from './dietDays';
-import { isSameName, listIngredientAllergenIds } from './ingredients';
+import { isSameName } from './ingredients';
+import { findAllergenIds } from '@/domain/allergenChoices';
 
 /** `name` identifies the food only when both references are null. */
 type DietFood = FoodReference & { name?: string };
@@ -34,7 +35,7 @@ function describesPlanFood(diet: Diet, foodText: string): boolean {
   if (TREAT_PATTERN.test(foodText)) return false;
 
   const ingredients = [protein, carb, ...listRunningChallenges(diet).map((challenge) => challenge.allergenId)];
-  const allowedIds = ingredients.filter((ingredient) => ingredient !== null).flatMap(listIngredientAllergenIds);
+  const allowedIds = ingredients.filter((ingredient) => ingredient !== null).flatMap(findAllergenIds);
   const analysis = analyzeFood({ ingredientsText: foodText });
   const summary = summarizeFood(analysis);
   return (

@@ -5,24 +5,26 @@ import { Banner } from '@/components';
 import { analyzeFood } from '@/domain/verdict';
 import { formatList } from '@/i18n/format';
 import { listLostTermLabels } from '@/i18n/lostTerms';
+import type { Product } from '@/services/database/products';
 
 interface VerdictImpactProps {
   submittedText: string;
-  /** Empty if the product is new or has no ingredients. */
-  currentText: string;
+  currentProduct: Pick<Product, 'ingredientsText' | 'otherIngredientsTexts'> | null;
 }
 
 /** Points the moderator to what an approval would change in other people's verdicts. */
-export function VerdictImpact({ submittedText, currentText }: VerdictImpactProps): ReactElement {
+export function VerdictImpact({ submittedText, currentProduct }: VerdictImpactProps): ReactElement {
   const { t } = useTranslation();
-  const { removedLabels, addedLabels, isUnderstood } = useMemo(
-    () => ({
-      removedLabels: listLostTermLabels(currentText, submittedText),
+  const { removedLabels, addedLabels, isUnderstood } = useMemo(() => {
+    const currentText = currentProduct?.ingredientsText ?? '';
+    // An approval also replaces the texts in other languages, whose hits count.
+    const replacedTexts = [currentText, ...(currentProduct?.otherIngredientsTexts ?? [])];
+    return {
+      removedLabels: [...new Set(replacedTexts.flatMap((text) => listLostTermLabels(text, submittedText)))],
       addedLabels: currentText ? listLostTermLabels(submittedText, currentText) : [],
       isUnderstood: analyzeFood({ ingredientsText: submittedText }).unknownReason === null,
-    }),
-    [currentText, submittedText],
-  );
+    };
+  }, [currentProduct, submittedText]);
 
   return (
     <>

@@ -76,10 +76,7 @@ export function SubmissionReviewScreen({ route }: ScreenProps<'SubmissionReview'
         ) : (
           <>
             <ProductTextCard title={t('moderation.review.submitted')} product={submission} />
-            <VerdictImpact
-              submittedText={submission.ingredientsText}
-              currentText={currentProduct?.ingredientsText ?? ''}
-            />
+            <VerdictImpact submittedText={submission.ingredientsText} currentProduct={currentProduct} />
           </>
         )}
         {currentProduct && <ProductTextCard title={t('moderation.review.current')} product={currentProduct} />}

@@ -97,6 +97,13 @@ describe('doses', () => {
     expect(await screen.findByText(/Given by Alex/)).toBeOnTheScreen();
   });
 
+  it('does not ask for a given dose again at its new time', async () => {
+    await renderRoute(listRoute, { reminder: [{ ...reminder, at: '2026-01-01T10:00' }], dose: [dose] });
+    await screen.findByText(/Given by Alex/);
+
+    expect(screen.queryByRole('checkbox', { checked: false })).not.toBeOnTheScreen();
+  });
+
   it('ticks off yesterday’s dose late', async () => {
     const { user } = await renderRoute(detailRoute);
 

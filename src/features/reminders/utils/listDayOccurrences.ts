@@ -26,14 +26,17 @@ export function joinPets(reminders: Reminder[], pets: PetProfile[]): PetReminder
 
 /**
  * Returns the occurrences on `date` in time order. A given dose stays listed after its reminder is rescheduled or
- * switched off, so that nobody gives it again.
+ * switched off, and counts as the day's earliest open dose, so that nobody gives it again.
  */
 export function listDayOccurrences(petReminders: PetReminder[], doses: Dose[], date: LocalDate): Occurrence[] {
   const dayDoses = doses.filter((dose) => getDatePart(dose.scheduledAt) === date);
   const occurrences = petReminders.flatMap(({ reminder, pet }) => {
     const givenDoses = dayDoses.filter((dose) => dose.reminderId === reminder.id);
     const plannedTimes = reminder.active ? listOccurrencesOn(reminder, date) : [];
-    return [...new Set([...plannedTimes, ...givenDoses.map((dose) => dose.scheduledAt)])].map((scheduledAt) => ({
+    const givenTimes = givenDoses.map((dose) => dose.scheduledAt);
+    const rescheduledCount = givenTimes.filter((time) => !plannedTimes.includes(time)).length;
+    const openTimes = plannedTimes.filter((time) => !givenTimes.includes(time)).slice(rescheduledCount);
+    return [...openTimes, ...givenTimes].map((scheduledAt) => ({
       key: `${reminder.id}/${scheduledAt}`,
       reminder,
       pet,

@@ -6,6 +6,7 @@ import { RowGroup, Section } from '@/components';
 import { useListRecentScansQuery } from '@/store/scansApi';
 
 import { ScanRow } from './ScanRow';
+import { OpenDataCredit } from '@/features/foodSearch';
 
 /** Renders nothing before the first scan. */
 export function RecentScans(): ReactElement | null {
@@ -28,6 +29,7 @@ export function RecentScans(): ReactElement | null {
           <ScanRow key={scannedFood.scan.id} {...scannedFood} />
         ))}
       </RowGroup>
+      {scannedFoods.some(({ sources }) => sources.product?.source === 'openData') && <OpenDataCredit />}
     </Section>
   );
 }

@@ -9,12 +9,11 @@ import { Keyboard } from 'react-native';
 import { boolean, object } from 'yup';
 
 import { Button, ButtonRow, FormSubmitButton, NavigationHeader, Screen, useDiscardGuard, useToast } from '@/components';
-import { createIngredientsSchema, IngredientsField } from '@/features/products';
+import { createIngredientsSchema, IngredientsField, WholeListField } from '@/features/products';
 import { createRecordId } from '@/services/ids';
 
 import { LabelPhoto } from './LabelPhoto';
 import { SpellingHint } from './SpellingHint';
-import { WholeListField } from './WholeListField';
 
 interface IngredientCheckFormProps {
   recognizedText: string;

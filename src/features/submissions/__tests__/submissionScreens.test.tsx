@@ -53,6 +53,15 @@ function renderRejectedSubmission() {
 }
 
 describe('ProductSubmissionScreen', () => {
+  it('requires a confirmation that recognized text is the whole list', async () => {
+    const app = await renderForm({ ...COMPLETE_PARAMS, ingredientsText: '' });
+    await choosePhoto(app, ['Duck, peas,', 'minerals']);
+
+    await app.user.press(screen.getByRole('button', { name: 'Send for review' }));
+
+    expect(await screen.findByText('Confirm that no ingredient is missing.')).toBeOnTheScreen();
+  });
+
   it('sends trimmed text and a normalized barcode, and shows the submission as pending', async () => {
     const { user, services } = await renderForm({});
 
@@ -180,6 +189,20 @@ describe('MySubmissionsScreen', () => {
     await user.press(screen.getByRole('button', { name: 'Edit' }));
 
     expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue('Duck, peas');
+  });
+
+  it('judges a newer approved text instead of the user’s refused one', async () => {
+    const { user, services } = await renderForm({ ...COMPLETE_PARAMS, ingredientsText: 'Duck, peas' });
+    const otherRequest = buildSubmissionRequest({ ingredientsText: 'Duck, chicken, peas' });
+    const { data } = await createUserClient(services.server).post('/products', otherRequest);
+    await user.press(screen.getByRole('button', { name: 'Send for review' }));
+    await screen.findByText('Already under review');
+    const moderator = createUserClient(services.server, { role: 'moderator' });
+    await moderator.post(`/moderation/${data.barcode}`, { action: 'approve', submissionId: data.id });
+
+    await user.press(await screen.findByRole('button', { name: /For Mila/ }));
+
+    expect(await screen.findByText('Contains chicken')).toBeOnTheScreen();
   });
 
   it('deletes an unsent submission after confirmation', async () => {

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, FormSubmitButton, NavigationHeader, Screen, Section } from '@/components';
 import { IngredientCleanup } from '@/features/aiHelp';
-import { BarcodeField, IngredientsField } from '@/features/products';
+import { BarcodeField, IngredientsField, WholeListField } from '@/features/products';
 import { useIsOnline } from '@/services/appLifecycle';
 import type { EditedSubmission } from '@/store/submissionsApi';
 
@@ -62,6 +62,7 @@ export function SubmissionForm({ params, previous }: SubmissionFormProps): React
           <PhotoField previous={previous} onPick={attachPhoto} />
           <IngredientsField hint={t('submissions.form.ingredientsHint')} />
           <IngredientCleanup name="ingredientsText" />
+          {formik.values.isWholeList !== undefined && <WholeListField />}
         </Section>
         {isProductKnown && productSection}
       </Screen>

@@ -77,7 +77,9 @@ export function useSubmissionForm(params: SubmissionParams, previous: Submission
     if (previousText.trim() && !(await confirmReplacement())) return;
     // The user may have typed during the recognition.
     await formik.setValues((values) =>
-      values.ingredientsText === previousText ? { ...values, photoUri: uri, ingredientsText: text } : values,
+      values.ingredientsText === previousText
+        ? { ...values, photoUri: uri, ingredientsText: text, isWholeList: false }
+        : values,
     );
     showToast({ tone: 'neutral', message: t('submissions.photo.recognized') });
   }

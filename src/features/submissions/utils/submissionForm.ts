@@ -1,4 +1,4 @@
-import { type AnyObjectSchema, object, string } from 'yup';
+import { type AnyObjectSchema, boolean, object, string } from 'yup';
 
 import { createTextSchema } from '@/components';
 import { normalizeBarcode } from '@/domain/barcodes';
@@ -18,7 +18,10 @@ export interface ProductFormValues extends Omit<ProductDetails, 'species'> {
   species: ProductDetails['species'] | null;
 }
 
-export type SubmissionFormValues = ProductFormValues & Pick<SubmissionDraft, 'barcode' | 'photoUri'>;
+export interface SubmissionFormValues extends ProductFormValues, Pick<SubmissionDraft, 'barcode' | 'photoUri'> {
+  /** Undefined until text is recognized from a photo, which may have cut the list off. */
+  isWholeList?: boolean;
+}
 
 export function createProductSchema(): AnyObjectSchema {
   return object({
@@ -30,7 +33,10 @@ export function createProductSchema(): AnyObjectSchema {
 }
 
 export function createSubmissionSchema(): AnyObjectSchema {
-  return createProductSchema().shape({ barcode: createBarcodeSchema().required(i18n.t('products.barcode.required')) });
+  return createProductSchema().shape({
+    barcode: createBarcodeSchema().required(i18n.t('products.barcode.required')),
+    isWholeList: boolean().isTrue(i18n.t('scanner.check.wholeListRequired')),
+  });
 }
 
 export function createSubmissionFormValues(

@@ -56,6 +56,8 @@ export const aiHelp: typeof englishAiHelp = {
     accept: 'Liste übernehmen',
     dismiss: 'Meinen Text behalten',
     lostTerms: 'In der Liste der KI fehlt: {{terms}}. Das könnte ein Ergebnis ändern, daher nutzt Bowlwise sie nicht.',
+    unverifiable:
+      'In der Liste der KI fehlen Wörter, die Plum nicht lesen kann. Eines könnte ein Allergen sein, daher nutzt Bowlwise sie nicht.',
     noList: 'Die KI-Hilfe hat in diesem Text keine Zutatenliste gefunden.',
     fallback: 'Du kannst die Liste weiterhin selbst bearbeiten.',
   },

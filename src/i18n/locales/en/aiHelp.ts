@@ -54,6 +54,8 @@ export const aiHelp = {
     accept: 'Use this list',
     dismiss: 'Keep my text',
     lostTerms: 'The AI’s list left out {{terms}}. That could change a verdict, so Bowlwise won’t use it.',
+    unverifiable:
+      'The AI’s list left out words that Plum can’t read. One could be an allergen, so Bowlwise won’t use it.',
     noList: 'AI help found no ingredient list in this text.',
     fallback: 'You can still edit the list yourself.',
   },

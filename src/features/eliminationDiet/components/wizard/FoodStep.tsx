@@ -12,9 +12,10 @@ import { useListDiaryAllergenIdsQuery } from '@/store/diaryApi';
 
 import { StepHeading } from './StepHeading';
 import { formatInlineIngredient } from '../../utils/dietLabels';
-import { findMatchingAllergy, listIngredientAllergenIds, parseIngredient } from '../../utils/ingredients';
+import { findMatchingAllergy, parseIngredient } from '../../utils/ingredients';
 import type { PlanFormValues } from '../../utils/planForm';
 import { IngredientField } from '../IngredientField';
+import { findAllergenIds } from '@/domain/allergenChoices';
 
 const INGREDIENT_FIELDS: { name: 'protein' | 'carb'; suggestedIds: AllergenId[] }[] = [
   { name: 'protein', suggestedIds: ['rabbit', 'horse', 'venison', 'kangaroo', 'goat', 'insect', 'ostrich', 'duck'] },
@@ -42,7 +43,7 @@ export function FoodStep({ pet, restartedPlan }: FoodStepProps): ReactElement {
     const ingredient = parseIngredient(typedText);
     // The diary is expected to hold the restarted plan's own food.
     if (ingredient === restartedPlan?.protein || ingredient === restartedPlan?.carb) return null;
-    const eatenId = listIngredientAllergenIds(ingredient).find((id) =>
+    const eatenId = findAllergenIds(ingredient).find((id) =>
       diaryAllergenIds.some((diaryId) => coversAllergen(id, diaryId)),
     );
     if (!eatenId) return null;
