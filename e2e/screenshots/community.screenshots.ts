@@ -32,6 +32,7 @@ test('submitting a product', async ({ app, browser, context, server, t }) => {
   await app.page.evaluate((text) => window.standIns.textRecognizer.setLines([text]), INGREDIENTS_TEXT);
   await choosePanelPhoto(app, t, await createPanelPhoto(browser, INGREDIENTS_TEXT));
   await app.getByText(t('aiHelp.cleanup.action')).scrollIntoViewIfNeeded();
+  await app.page.getByRole('checkbox', { name: t('scanner.check.wholeList') }).click();
   await app.captureScreenshot('submissions-form-photo');
 
   await context.setOffline(true);
