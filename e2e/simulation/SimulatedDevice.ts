@@ -7,7 +7,8 @@ import { RECORD_TYPES } from '@/services/database/recordRows';
 import { selectRecords } from '@/services/database/records';
 import { createSyncService, type SyncService } from '@/services/sync/SyncService';
 import type { SyncStatus } from '@/services/sync/syncStatus';
-import type { AnyRecord, SyncSession } from '@/services/sync/types';
+import type { AnyRecord } from '@/services/sync/types';
+import type { SessionResources } from '@/services/UserSession';
 
 import { createMemoryFileStorage } from '../../dev/testing/createMemoryFileStorage';
 import { createMemorySqlDriver } from '../../dev/testing/createMemorySqlDriver';
@@ -16,7 +17,7 @@ import type { TestServer, TestUser } from '../support/testServer';
 export type NetworkState = 'online' | 'offline' | 'serverError' | 'lostResponse';
 
 interface AppProcess {
-  session: SyncSession;
+  session: SessionResources;
   syncService: SyncService;
   abortController: AbortController;
 }

@@ -67,3 +67,6 @@ export { PhotoSourceSheet } from './PhotoSourceSheet';
 export { useMutationFeedback } from './useMutationFeedback';
 export { usePhotoPicker } from './usePhotoPicker';
 export { ZoomablePhoto } from './zoom/ZoomablePhoto';
+export { useDiscardConfirmation } from './forms/useDiscardConfirmation';
+export { type DocumentExport, useDocumentExport } from './useDocumentExport';
+export { useOpenUrl } from './useOpenUrl';

@@ -4,7 +4,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { LocalDate, LocalDateTime, LocalTime } from './records';
+import type { LocalDate, LocalDateTime, LocalTime, Timestamp } from './records';
+
+export const DAYS_PER_WEEK = 7;
 
 /** Parses in the phone's time zone. `new Date('2027-01-09')` would parse as UTC. */
 export function parseLocalDate(value: LocalDate | LocalDateTime): Date {
@@ -21,6 +23,15 @@ export function formatLocalTime(date: Date): LocalTime {
 
 export function formatLocalDateTime(date: Date): LocalDateTime {
   return `${formatLocalDate(date)}T${formatLocalTime(date)}`;
+}
+
+/** Returns the date of `timestamp` in the phone's time zone. */
+export function getLocalDate(timestamp: Timestamp): LocalDate {
+  return formatLocalDate(new Date(timestamp));
+}
+
+export function getDatePart(dateTime: LocalDateTime): LocalDate {
+  return dateTime.slice(0, 10);
 }
 
 export function getToday(): LocalDate {

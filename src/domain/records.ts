@@ -35,3 +35,10 @@ export type FoodReference = Pick<DiaryEntry, 'productBarcode' | 'personalFoodId'
 
 export type RecordsByType = { [Entry in Schemas['SyncRecord'] as Entry['type']]: Entry['record'] };
 export type RecordType = keyof RecordsByType;
+
+export const ALLERGY_STATUSES: Allergy['status'][] = ['suspected', 'confirmed'];
+export const TOLERANCES: DiaryEntry['tolerance'][] = ['good', 'mild', 'bad'];
+
+export function isSharedPet(pet: Pet): boolean {
+  return 'householdId' in pet.ownerScope;
+}

@@ -4,7 +4,7 @@ import { analyzeFood, computeVerdict, findLostTerms, listCautions, type VerdictA
 import { formatAllergen, formatAllergy, formatInlineLabel } from './allergens';
 
 /**
- * Words what `originalText` says and `editedText` does not, for the middle of a sentence: allergens, vague terms,
+ * Returns the inline labels of the terms in `originalText` that `editedText` lacks: allergens, vague terms,
  * toxic ingredients, and the free-text allergies among `allergies`.
  */
 export function listLostTermLabels(

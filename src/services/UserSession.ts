@@ -17,6 +17,9 @@ export interface UserSession {
   close(): Promise<void>;
 }
 
+/** The part of a session that background work uses. */
+export type SessionResources = Pick<UserSession, 'database' | 'files' | 'http' | 'signal'>;
+
 function getDatabaseFileName(userId: string): string {
   return `${userId}.db`;
 }

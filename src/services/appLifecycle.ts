@@ -50,6 +50,12 @@ export function addClockListener(listener: () => void, getDelayMs: () => number)
   };
 }
 
+/** Calls `listener` on foreground and on reconnect. Returns a function that removes the listener. */
+export function addResumeListener(listener: () => void): () => void {
+  const listenerRemovers = [addForegroundListener(listener), addReconnectListener(listener)];
+  return () => listenerRemovers.forEach((removeListener) => removeListener());
+}
+
 export function useIsForeground(): boolean {
   return useSyncExternalStore(addAppStateListener, () => AppState.currentState !== 'background');
 }

@@ -2,10 +2,11 @@ import type { AxiosInstance } from 'axios';
 
 import type { FoodReference } from '@/domain/records';
 import { createAppError } from '@/services/api/AppError';
-import { findFoodSources, findProduct, type Product, storeLookupResult } from '@/services/database/products';
+import { findFoodSources } from '@/services/database/foodSources';
+import { findProduct, type Product, storeLookupResult } from '@/services/database/products';
+import { supersedeRefusedSubmissions } from '@/services/database/submissions';
 
 import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
-import { supersedeRefusedSubmissions } from '@/services/database/submissions';
 
 async function fetchProduct(http: AxiosInstance, barcode: string): Promise<Product | null> {
   try {

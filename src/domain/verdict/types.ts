@@ -82,9 +82,7 @@ export interface Verdict {
   hits: Hit[];
   /** The verdict is orange, and every hit is an unspecified flavouring: suggest asking the maker. */
   isFlavoringOnly: boolean;
-  /** The verdict is red, and every match is a hydrolysed protein: vets prescribe such foods. */
-  isHydrolyzedOnly: boolean;
-  /** The verdict is red, and at least one match is a hydrolysed protein. */
+  /** The verdict is red, and at least one match is a hydrolysed protein: vets prescribe such foods. */
   hasHydrolyzedMatch: boolean;
 }
 

@@ -124,7 +124,6 @@ export function computeVerdict(analysis: FoodAnalysis, allergies: readonly Verdi
     unknownReason: color === 'unknown' ? unknownReason : null,
     hits,
     isFlavoringOnly: color === 'orange' && hits.every((hit) => hit.isFlavoring),
-    isHydrolyzedOnly: color === 'red' && matches.every((hit) => hit.isHydrolyzed),
     hasHydrolyzedMatch: matches.some((hit) => hit.isHydrolyzed),
   };
 }

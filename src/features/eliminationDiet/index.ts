@@ -12,4 +12,5 @@ export {
   formatScore,
 } from './utils/dietLabels';
 export { computeMeanScore, findComparisonChecks, SCORE_NAMES, SCORES } from './utils/dietRules';
+export { hasCurrentDietStatus, isBadDuringElimination, isEliminationDate, isOutsideDiet } from './utils/dietWarnings';
 export { getTrialFoodStatus } from './utils/trialFoods';

@@ -1,2 +1,1 @@
-export { useDocumentExport } from './hooks/useDocumentExport';
 export { formatDocumentFooter, formatMedicationDetails, formatPetDetails } from './utils/documentLabels';

@@ -1,2 +1,1 @@
 export { RecentScans } from './components/RecentScans';
-export { describeFoodRow } from './utils/describeFoodRow';

@@ -2,7 +2,7 @@ import { i18n } from '@/i18n';
 
 import { isAppError } from './AppError';
 
-/** Words the failures that any endpoint can have. A feature handles its own codes first. */
+/** Returns the message for the `error` codes that any endpoint can return. A feature handles its own codes first. */
 export function getErrorMessage(error: unknown): string {
   if (!isAppError(error)) return i18n.t('common.errorMessage');
   switch (error.code) {

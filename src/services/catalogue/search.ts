@@ -4,7 +4,8 @@ import { analyzeFood, computeQualityScore, computeVerdict, listCautions, type Ve
 import { listSearchWords } from './searchText';
 import { refreshSummaries, SUMMARY_VERSION } from './summaries';
 import type { Database, SqlReader, SqlValue } from '../database/Database';
-import { buildFoodInput, findFoodSources, type Product } from '../database/products';
+import { buildFoodInput, findFoodSources } from '../database/foodSources';
+import type { Product } from '../database/products';
 
 const PAGE_SIZE = 20;
 const CANDIDATE_BATCH_SIZE = 200;

@@ -3,7 +3,7 @@ import { analyzeFood, ENGINE_VERSION, summarizeFood } from '@/domain/verdict';
 
 import { foldSearchText } from './searchText';
 import type { Database, SqlReader } from '../database/Database';
-import type { Product } from '../database/products';
+import type { ProductRow } from '../database/products';
 
 export const SUMMARY_VERSION = `${ENGINE_VERSION}/${SPECIES_RULES_VERSION}`;
 
@@ -13,10 +13,9 @@ const TIME_SLICE_MS = 12;
 /** Unlike `version <> ?`, this uses the index. */
 const OUTDATED_CONDITION = `(version < '${SUMMARY_VERSION}' OR version > '${SUMMARY_VERSION}')`;
 
-type ProductRow = Omit<Product, 'otherIngredientsTexts' | 'countries'> &
-  Record<'otherIngredientsTexts' | 'countries' | 'previousVersion', string>;
+type OutdatedRow = ProductRow & { previousVersion: string };
 
-function createSummaryRow(row: ProductRow): Record<string, unknown> {
+function createSummaryRow(row: OutdatedRow): Record<string, unknown> {
   const otherIngredientsTexts = JSON.parse(row.otherIngredientsTexts) as string[];
   const summary = summarizeFood(analyzeFood({ ...row, otherIngredientsTexts }));
   return {
@@ -31,7 +30,7 @@ function createSummaryRow(row: ProductRow): Record<string, unknown> {
   };
 }
 
-async function createSummaryRows(productRows: ProductRow[]): Promise<Record<string, unknown>[]> {
+async function createSummaryRows(productRows: OutdatedRow[]): Promise<Record<string, unknown>[]> {
   const summaryRows: Record<string, unknown>[] = [];
   let sliceStartTime = performance.now();
   for (const productRow of productRows) {
@@ -49,7 +48,7 @@ async function createSummaryRows(productRows: ProductRow[]): Promise<Record<stri
  * is discarded.
  */
 async function summarizeBatch(database: Database, batchSize: number): Promise<void> {
-  const productRows = await database.getAllAsync<ProductRow>(
+  const productRows = await database.getAllAsync<OutdatedRow>(
     `SELECT products.*, version AS previousVersion FROM productSummaries CROSS JOIN products USING (barcode)
      WHERE ${OUTDATED_CONDITION} LIMIT ?`,
     [batchSize],

@@ -1,5 +1,8 @@
 export type SqlValue = string | number | null;
 
+/** A SQL list whose one parameter is a JSON array, so that a statement serves any number of values. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';
+
 export interface SqlReader {
   getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
   getFirstAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row | null>;
@@ -31,7 +34,7 @@ export interface Database extends SqlReader {
   close(): Promise<void>;
 }
 
-/** Serializes all access, because a transaction takes in every other query that runs on its connection. */
+/** Serializes all access, because a transaction includes every other query that runs on its connection. */
 export function createDatabase(connection: SqlConnection, getCurrentTime: () => number = () => Date.now()): Database {
   let lastTask: Promise<unknown> = Promise.resolve();
 

@@ -9,7 +9,7 @@ import { analyzeFood, summarizeFood } from '@/domain/verdict';
 
 import type { SqlReader } from './Database';
 import { type DiaryFood, listDiaryEntries, listDiaryFoods } from './diaryEntries';
-import { buildFoodInput, findFoodSources } from './products';
+import { buildFoodInput, findFoodSources } from './foodSources';
 
 export const TRIGGER_PERIOD_DAYS = 180;
 

@@ -1,6 +1,6 @@
 import type { Attachment, Finding, LocalDate, Vaccination, WeightEntry } from '@/domain/records';
 
-import type { SqlReader } from './Database';
+import { JSON_LIST, type SqlReader } from './Database';
 import { selectRecords } from './records';
 
 export interface PetPage {
@@ -49,5 +49,5 @@ export function listFindings(reader: SqlReader, { petId, limit }: PetPage): Prom
 }
 
 export function listAttachments(reader: SqlReader, attachmentIds: string[]): Promise<Attachment[]> {
-  return selectRecords(reader, 'attachment', 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(attachmentIds)]);
+  return selectRecords(reader, 'attachment', `id IN ${JSON_LIST}`, [JSON.stringify(attachmentIds)]);
 }

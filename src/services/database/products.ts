@@ -1,13 +1,10 @@
-import type { FoodReference, PersonalFood } from '@/domain/records';
-import type { FoodInput } from '@/domain/verdict';
 import type { ApiSchemas } from '@/types/ApiSchemas';
 
-import type { SqlReader, Transaction } from './Database';
-import { findRecord, selectRecords } from './records';
+import { JSON_LIST, type SqlReader, type Transaction } from './Database';
 
 export type Product = ApiSchemas['Product'];
 
-interface ProductRow extends Omit<Product, 'otherIngredientsTexts' | 'countries'> {
+export interface ProductRow extends Omit<Product, 'otherIngredientsTexts' | 'countries'> {
   otherIngredientsTexts: string;
   countries: string;
 }
@@ -56,9 +53,7 @@ export async function upsertProducts(transaction: Transaction, products: Omit<Pr
 
 /** Removes approved products. It keeps the user's pending product for the same barcode. */
 export async function deleteProducts(transaction: Transaction, barcodes: string[]): Promise<void> {
-  await transaction.runAsync('DELETE FROM products WHERE barcode IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(barcodes),
-  ]);
+  await transaction.runAsync(`DELETE FROM products WHERE barcode IN ${JSON_LIST}`, [JSON.stringify(barcodes)]);
 }
 
 /**
@@ -90,49 +85,4 @@ export async function storeLookupResult(
   await transaction.runAsync('DELETE FROM pendingProducts WHERE barcode = ? AND isSent = 1', [barcode]);
   if (product) await upsertProducts(transaction, [product]);
   else await deleteProducts(transaction, [barcode]);
-}
-
-/** Everything that the phone knows about one food. */
-export interface FoodSources {
-  barcode: string | null;
-  product: Product | null;
-  /** The referenced saved food first, then the others with its barcode, the newest first. */
-  personalFoods: PersonalFood[];
-}
-
-export async function findFoodSources(
-  reader: SqlReader,
-  { productBarcode, personalFoodId }: FoodReference,
-): Promise<FoodSources> {
-  const personalFood = personalFoodId ? await findRecord(reader, 'personalFood', personalFoodId) : null;
-  const barcode = personalFood?.barcode ?? productBarcode;
-  if (!barcode) return { barcode, product: null, personalFoods: personalFood ? [personalFood] : [] };
-  return {
-    barcode,
-    product: await findProduct(reader, barcode),
-    personalFoods: await selectRecords(
-      reader,
-      'personalFood',
-      '(barcode = ? OR id = ?) ORDER BY id IS ? DESC, updatedAt DESC',
-      [barcode, personalFoodId, personalFoodId],
-    ),
-  };
-}
-
-/** Returns the argument of `analyzeFood`. The user's own list is displayed, and hits in every list and name count. */
-export function buildFoodInput({
-  product,
-  personalFoods,
-}: {
-  product: Product | null;
-  personalFoods: Pick<PersonalFood, 'name' | 'ingredientsText'>[];
-}): FoodInput {
-  const foods = product ? [...personalFoods, product] : personalFoods;
-  const [ingredientsText = null, ...otherTexts] = foods.map((food) => food.ingredientsText);
-  return {
-    name: [...new Set(foods.map((food) => food.name))].filter(Boolean).join('; '),
-    species: product?.species,
-    ingredientsText,
-    otherIngredientsTexts: [...otherTexts, ...(product?.otherIngredientsTexts ?? [])],
-  };
 }

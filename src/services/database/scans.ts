@@ -1,7 +1,7 @@
 import type { Scan } from '@/domain/records';
 
 import type { SqlReader } from './Database';
-import { findFoodSources, type FoodSources } from './products';
+import { findFoodSources, type FoodSources } from './foodSources';
 import { selectRecords } from './records';
 
 export interface ScannedFood {

@@ -1,10 +1,11 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { type DocumentService, PAGE_MARGIN_PT } from './DocumentService';
+import { getExportDirectory } from '../files/getExportDirectory';
 
 const UNSAFE_FILE_NAME_PATTERN = /[^\p{L}\p{N}.]+/gu;
 /** File systems allow 255 bytes, and a UTF-16 code unit takes up to three. */
@@ -22,8 +23,10 @@ const PRINT_OPTIONS: FilePrintOptions = {
 };
 
 function getCacheFile(fileName: string): File {
+  const directory = getExportDirectory();
+  directory.create({ idempotent: true });
   // Truncating the start keeps the extension, from which iOS derives the file's type.
-  return new File(Paths.cache, fileName.replace(UNSAFE_FILE_NAME_PATTERN, '-').slice(-MAX_FILE_NAME_LENGTH));
+  return new File(directory, fileName.replace(UNSAFE_FILE_NAME_PATTERN, '-').slice(-MAX_FILE_NAME_LENGTH));
 }
 
 async function copyToCache(uri: string, fileName: string): Promise<File> {

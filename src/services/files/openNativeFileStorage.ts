@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStorage } from './FileStorage';
+import { getExportDirectory } from './getExportDirectory';
 
 export function openNativeFileStorage(userId: string): FileStorage {
   const directory = new Directory(Paths.document, 'users', userId);
@@ -24,7 +25,9 @@ export function openNativeFileStorage(userId: string): FileStorage {
       if (file.exists) file.delete();
     },
     async deleteAllFiles() {
-      if (directory.exists) directory.delete();
+      for (const target of [directory, getExportDirectory()]) {
+        if (target.exists) target.delete();
+      }
     },
   };
 }

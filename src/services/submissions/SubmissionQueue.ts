@@ -1,9 +1,9 @@
 import { pullSubmissions } from './pullSubmissions';
 import { pushPhotos, pushTexts } from './pushSubmissions';
-import type { SubmissionSession } from './SubmissionSession';
 import type { AppError } from '../api/AppError';
 import { supersedeRefusedSubmissions } from '../database/submissions';
 import { createScheduler } from '../sync/scheduler';
+import type { SessionResources } from '../UserSession';
 
 /** Neither is called after the session's signal has aborted. */
 interface QueueCallbacks {
@@ -20,7 +20,7 @@ export interface SubmissionQueue {
 
 /** Texts and photos each have a scheduler, so that a slow upload delays neither a text nor a decision. */
 export function createSubmissionQueue(
-  session: SubmissionSession,
+  session: SessionResources,
   { onChange, onSettled }: QueueCallbacks,
 ): SubmissionQueue {
   const { signal } = session;

@@ -1,5 +1,4 @@
 import { deletePhotoFiles } from './submissionPhotos';
-import type { SubmissionSession } from './SubmissionSession';
 import {
   deleteSubmissions,
   findSubmission,
@@ -9,6 +8,7 @@ import {
   UNSENT_CONDITION,
   upsertSubmission,
 } from '../database/submissions';
+import type { SessionResources } from '../UserSession';
 
 export interface SubmissionDraft extends ProductDetails {
   /** Always a new id, because the server may already hold the previous content under the previous one. */
@@ -32,7 +32,7 @@ function getInheritedFields(previous: Submission | null): InheritedFields {
 }
 
 /** Stores `draft` in place of the edited submission and of any other unsent one for its barcode. */
-export async function enqueueSubmission(draft: SubmissionDraft, { database, files }: SubmissionSession): Promise<void> {
+export async function enqueueSubmission(draft: SubmissionDraft, { database, files }: SessionResources): Promise<void> {
   const { previousId = null, photoUri, ...content } = draft;
   const newFileName = `submission-${draft.id}.jpg`;
   if (photoUri) await files.importFile(photoUri, newFileName);
@@ -60,7 +60,7 @@ export async function enqueueSubmission(draft: SubmissionDraft, { database, file
 }
 
 /** Returns false if the submission was sent meanwhile, and then keeps it. */
-export async function discardSubmission(id: string, { database, files }: SubmissionSession): Promise<boolean> {
+export async function discardSubmission(id: string, { database, files }: SessionResources): Promise<boolean> {
   const deleted = await database.runTransaction((transaction) =>
     deleteSubmissions(transaction, `${UNSENT_CONDITION} AND id = ?`, [id]),
   );

@@ -1,7 +1,7 @@
 import type { ApiSchemas } from '@/types/ApiSchemas';
 
 import { deletePhotoFiles } from './submissionPhotos';
-import type { SubmissionSession } from './SubmissionSession';
+import { JSON_LIST } from '../database/Database';
 import { type Product, storeLookupResult } from '../database/products';
 import {
   countSubmissions,
@@ -11,13 +11,14 @@ import {
   UNSENT_CONDITION,
   upsertSubmission,
 } from '../database/submissions';
+import type { SessionResources } from '../UserSession';
 
 const PAGE_SIZE = 25;
 const SENT_CONDITION = `NOT ${UNSENT_CONDITION}`;
 
 /** Returns whether the local copy changed. */
 async function storeRemoteSubmission(
-  { database, http }: SubmissionSession,
+  { database, http }: SessionResources,
   remote: ApiSchemas['Submission'],
 ): Promise<boolean> {
   const previous = await findSubmission(database, remote.id);
@@ -43,20 +44,18 @@ async function storeRemoteSubmission(
   return true;
 }
 
-async function deleteUnlistedSubmissions({ database, files }: SubmissionSession, listedIds: string[]): Promise<void> {
+async function deleteUnlistedSubmissions({ database, files }: SessionResources, listedIds: string[]): Promise<void> {
   const deleted = await database.runTransaction((transaction) =>
-    deleteSubmissions(transaction, `${SENT_CONDITION} AND id NOT IN (SELECT value FROM json_each(?))`, [
-      JSON.stringify(listedIds),
-    ]),
+    deleteSubmissions(transaction, `${SENT_CONDITION} AND id NOT IN ${JSON_LIST}`, [JSON.stringify(listedIds)]),
   );
   await deletePhotoFiles(files, deleted);
 }
 
 /**
- * Brings in decisions, and submissions from the user's other phones. A decision is final, so paging stops once every
+ * Fetches decisions, and submissions from the user's other phones. A decision is final, so paging stops once every
  * locally pending submission has been listed and the counts agree. It must not run concurrently with `pushTexts`.
  */
-export async function pullSubmissions(session: SubmissionSession, onChange: () => void): Promise<void> {
+export async function pullSubmissions(session: SessionResources, onChange: () => void): Promise<void> {
   const { database, http } = session;
   const pendingSubmissions = await selectSubmissions(database, `status = 'pending'`);
   const listedIds = new Set<string>();

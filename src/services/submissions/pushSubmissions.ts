@@ -1,7 +1,6 @@
 import type { ApiSchemas } from '@/types/ApiSchemas';
 
 import { deletePhotoFiles, uploadPhoto } from './submissionPhotos';
-import type { SubmissionSession } from './SubmissionSession';
 import { createAppError, type ErrorCode } from '../api/AppError';
 import {
   deleteSubmissions,
@@ -11,6 +10,7 @@ import {
   UNSENT_CONDITION,
   updateSubmission,
 } from '../database/submissions';
+import type { SessionResources } from '../UserSession';
 
 /** The HTTP statuses that a repetition of the same request would get again. */
 const REFUSAL_STATUSES = [400, 409, 413, 415];
@@ -27,7 +27,7 @@ async function getRefusalCode(request: Promise<unknown>): Promise<ErrorCode | nu
   }
 }
 
-async function sendText({ database, files, http }: SubmissionSession, submission: Submission): Promise<void> {
+async function sendText({ database, files, http }: SessionResources, submission: Submission): Promise<void> {
   const { id, barcode, name, brand, species, ingredientsText, replacesId, remotePhotoId } = submission;
   const body: ApiSchemas['SubmissionRequest'] = { id, barcode, name, brand, species, ingredientsText, replacesId };
   const refusalCode = await getRefusalCode(http.post('/products', body));
@@ -43,7 +43,7 @@ async function sendText({ database, files, http }: SubmissionSession, submission
   await deletePhotoFiles(files, replaced);
 }
 
-async function sendPhoto(session: SubmissionSession, submission: Submission): Promise<void> {
+async function sendPhoto(session: SessionResources, submission: Submission): Promise<void> {
   const { database, files } = session;
   const { id, photoFileName } = submission;
   const hasFile = photoFileName !== null && (await files.findUri(photoFileName)) !== null;
@@ -57,9 +57,9 @@ async function sendPhoto(session: SubmissionSession, submission: Submission): Pr
 
 /** A server error for one submission does not block the others. It is thrown at the end, to cause a retry. */
 async function sendEach(
-  session: SubmissionSession,
+  session: SessionResources,
   condition: string,
-  sendPart: (session: SubmissionSession, submission: Submission) => Promise<void>,
+  sendPart: (session: SessionResources, submission: Submission) => Promise<void>,
   onChange: () => void,
 ): Promise<void> {
   const errors: unknown[] = [];
@@ -79,10 +79,10 @@ async function sendEach(
   if (errors.length > 0) throw errors[0];
 }
 
-export function pushTexts(session: SubmissionSession, onChange: () => void): Promise<void> {
+export function pushTexts(session: SessionResources, onChange: () => void): Promise<void> {
   return sendEach(session, `status = 'queued' ORDER BY createdAt`, sendText, onChange);
 }
 
-export function pushPhotos(session: SubmissionSession, onChange: () => void): Promise<void> {
+export function pushPhotos(session: SessionResources, onChange: () => void): Promise<void> {
   return sendEach(session, `photoFileName IS NOT NULL AND NOT ${UNSENT_CONDITION}`, sendPhoto, onChange);
 }

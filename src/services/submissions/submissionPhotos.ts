@@ -1,12 +1,12 @@
-import type { SubmissionSession } from './SubmissionSession';
 import type { Submission } from '../database/submissions';
 import type { FileStorage } from '../files/FileStorage';
+import type { SessionResources } from '../UserSession';
 
 /** It allows a 2 MB photo at about 50 kbit/s. */
 const PHOTO_TIMEOUT_MS = 5 * 60_000;
 
 export async function uploadPhoto(
-  { files, http }: SubmissionSession,
+  { files, http }: SessionResources,
   submissionId: string,
   fileName: string,
 ): Promise<void> {
@@ -17,7 +17,7 @@ export async function uploadPhoto(
 }
 
 /** Returns a data URI, so that other people's photos do not accumulate on a moderator's phone. */
-export async function downloadPhoto({ files, http }: SubmissionSession, submissionId: string): Promise<string> {
+export async function downloadPhoto({ files, http }: SessionResources, submissionId: string): Promise<string> {
   const { data, headers } = await http.get<ArrayBuffer>(`/submissions/${submissionId}/photo`, {
     responseType: 'arraybuffer',
     timeout: PHOTO_TIMEOUT_MS,

@@ -3,8 +3,8 @@ import { downloadAttachments, uploadAttachments } from './attachmentTransfers';
 import { exchangeRecords } from './exchangeRecords';
 import { createScheduler } from './scheduler';
 import { loadSyncStatus, type SyncStatus } from './syncStatus';
-import type { SyncSession } from './types';
 import type { AppError } from '../api/AppError';
+import type { SessionResources } from '../UserSession';
 
 /** Neither is called after the session's signal has aborted. */
 interface SyncCallbacks {
@@ -20,7 +20,7 @@ export interface SyncService {
 }
 
 /** Records, uploads and downloads each have a scheduler, so that a large file never delays a record. */
-export function createSyncService(session: SyncSession, { onChanges, onStatus }: SyncCallbacks): SyncService {
+export function createSyncService(session: SessionResources, { onChanges, onStatus }: SyncCallbacks): SyncService {
   const { database, signal } = session;
   let lastError: AppError | null = null;
 

@@ -1,14 +1,13 @@
 import type { Attachment } from '@/domain/records';
 
 import type { UploadRefusalCode } from './refusals';
-import { JSON_LIST } from './syncRecords';
-import type { SyncSession } from './types';
 import { type AppError, createAppError } from '../api/AppError';
 import { getStoredFileName } from '../database/attachments';
-import type { Database, Transaction } from '../database/Database';
+import { type Database, JSON_LIST, type Transaction } from '../database/Database';
 import { parseRecordRow, type RecordRow } from '../database/recordRows';
 import { findRecord } from '../database/records';
 import type { FileStorage } from '../files/FileStorage';
+import type { SessionResources } from '../UserSession';
 
 /** It allows 10 MB at about 140 kbit/s. */
 const TRANSFER_TIMEOUT_MS = 10 * 60_000;
@@ -91,7 +90,10 @@ function getUploadRefusalCode({ status, code }: AppError): UploadRefusalCode | u
   return status === 400 || status === 415 ? 'unsupported_media_type' : undefined;
 }
 
-async function uploadContent({ files, http }: SyncSession, attachment: Attachment): Promise<UploadRefusalCode | void> {
+async function uploadContent(
+  { files, http }: SessionResources,
+  attachment: Attachment,
+): Promise<UploadRefusalCode | void> {
   const fileName = getStoredFileName(attachment);
   // After a restore the server also asks for content that this phone never downloaded.
   if (!(await files.findUri(fileName))) return;
@@ -109,7 +111,7 @@ async function uploadContent({ files, http }: SyncSession, attachment: Attachmen
   }
 }
 
-async function downloadContent({ database, files, http }: SyncSession, attachment: Attachment): Promise<void> {
+async function downloadContent({ database, files, http }: SessionResources, attachment: Attachment): Promise<void> {
   const { status, data } = await http.get<ArrayBuffer>(`/attachments/${attachment.id}/content`, {
     responseType: 'arraybuffer',
     timeout: TRANSFER_TIMEOUT_MS,
@@ -126,14 +128,14 @@ async function downloadContent({ database, files, http }: SyncSession, attachmen
 }
 
 /** Uploads the queued files whose record the server has accepted. */
-export function uploadAttachments(session: SyncSession): Promise<void> {
+export function uploadAttachments(session: SessionResources): Promise<void> {
   const condition = 'isDirty = 0 AND attachmentUploads.refusalCode IS NULL';
   return drainQueue(session.database, 'attachmentUploads', condition, (attachment) =>
     uploadContent(session, attachment),
   );
 }
 
-export function downloadAttachments(session: SyncSession, onDownloaded: () => void): Promise<void> {
+export function downloadAttachments(session: SessionResources, onDownloaded: () => void): Promise<void> {
   return drainQueue(session.database, 'attachmentDownloads', 'TRUE', async (attachment) => {
     await downloadContent(session, attachment);
     onDownloaded();

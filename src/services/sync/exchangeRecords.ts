@@ -2,13 +2,14 @@ import { applySyncResponse, type SyncChanges } from './applySyncResponse';
 import { replaceOversizedRecord, selectPushBatch } from './dirtyRecords';
 import { listKnownPetIds } from './petAccess';
 import { loadSyncState } from './syncState';
-import type { SyncRecord, SyncRequest, SyncResponse, SyncSession } from './types';
+import type { SyncRecord, SyncRequest, SyncResponse } from './types';
 import { RECORD_TYPES } from '../database/recordRows';
+import type { SessionResources } from '../UserSession';
 
 /** A full batch and a full page must fit in it on a slow connection. */
 const SYNC_TIMEOUT_MS = 60_000;
 
-async function sendSyncRequest({ database, http }: SyncSession, batch: SyncRecord[]): Promise<SyncResponse> {
+async function sendSyncRequest({ database, http }: SessionResources, batch: SyncRecord[]): Promise<SyncResponse> {
   const { since, householdJoinedAt } = await loadSyncState(database);
   const request: SyncRequest = {
     since,
@@ -23,7 +24,7 @@ async function sendSyncRequest({ database, http }: SyncSession, batch: SyncRecor
 
 /** Pushes and pulls until neither side has more. Calls `onCommitted` after each page. */
 export async function exchangeRecords(
-  session: SyncSession,
+  session: SessionResources,
   onCommitted: (changes: SyncChanges) => void,
 ): Promise<void> {
   const { database, files } = session;

@@ -1,8 +1,7 @@
 import type { RecordType } from '@/domain/records';
 
-import { JSON_LIST } from './syncRecords';
 import type { AnyRecord } from './types';
-import type { Transaction } from '../database/Database';
+import { JSON_LIST, type Transaction } from '../database/Database';
 import { getRecordTable } from '../database/recordRows';
 
 type RecordVersion = Pick<AnyRecord, 'id' | 'updatedAt' | 'deletedAt'>;

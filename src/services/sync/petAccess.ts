@@ -1,7 +1,7 @@
-import { collectPetIds, JSON_LIST } from './syncRecords';
+import { collectPetIds } from './syncRecords';
 import type { SyncRecord, SyncResponse } from './types';
 import { deleteAttachmentFiles } from '../database/attachments';
-import type { SqlReader, SqlValue, Transaction } from '../database/Database';
+import { JSON_LIST, type SqlReader, type SqlValue, type Transaction } from '../database/Database';
 import { purgePetRecords } from '../database/pets';
 import type { FileStorage } from '../files/FileStorage';
 

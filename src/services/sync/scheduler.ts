@@ -5,7 +5,7 @@ const MAX_RETRY_DELAY_MS = 2 * 60_000;
 
 interface SchedulerOptions {
   task: () => Promise<void>;
-  /** Stops the scheduler for good. */
+  /** Stops the scheduler permanently. */
   signal: AbortSignal;
   /** Called after each run, with null after a successful one. It must not reject. */
   onSettled?: (error: AppError | null) => Promise<void>;

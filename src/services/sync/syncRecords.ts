@@ -3,9 +3,6 @@ import type { RecordType } from '@/domain/records';
 import type { AnyRecord, SyncRecord } from './types';
 import { parseRecordRow, type RecordRow } from '../database/recordRows';
 
-/** A SQL list whose one parameter is a JSON array, so that a statement serves any number of values. */
-export const JSON_LIST = '(SELECT value FROM json_each(?))';
-
 export function parseSyncRecord(type: RecordType, row: RecordRow): SyncRecord {
   return { type, record: parseRecordRow(type, row) } as SyncRecord;
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
 import Database from 'lucide-react-native/icons/database';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -11,10 +10,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup, Section, useToast } from '@/components';
+import { ListRow, RowGroup, Section, useOpenUrl, useToast } from '@/components';
+import { OPEN_DATA_URL } from '@/domain/openData';
 import { useAppTheme } from '@/theme';
 
-const OPEN_DATA_URL = 'https://world.openpetfoodfacts.org';
 const TRAILING_ICON_SIZE = 18;
 
 export function AboutSection(): ReactElement {
@@ -22,6 +21,7 @@ export function AboutSection(): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const showToast = useToast();
+  const openUrl = useOpenUrl();
   const version = Constants.expoConfig?.version ?? '';
 
   async function copyVersion(): Promise<void> {
@@ -51,9 +51,7 @@ export function AboutSection(): ReactElement {
           subtitle={t('account.dataCreditHint')}
           trailing={<ExternalLink size={TRAILING_ICON_SIZE} color={colors.onSurfaceVariant} />}
           hasChevron={false}
-          onPress={() =>
-            openURL(OPEN_DATA_URL).catch(() => showToast({ message: t('common.errorMessage'), tone: 'error' }))
-          }
+          onPress={() => openUrl(OPEN_DATA_URL)}
         />
         <ListRow
           icon={Info}

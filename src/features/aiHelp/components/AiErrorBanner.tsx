@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
 import { getErrorCode } from '@/services/api/AppError';
 
-const WORDED_CODES = ['ai_timeout', 'ai_not_configured', 'network_error', 'pro_required', 'rate_limited'] as const;
+const TRANSLATED_ERROR_CODES = [
+  'ai_timeout',
+  'ai_not_configured',
+  'network_error',
+  'pro_required',
+  'rate_limited',
+] as const;
 
 interface AiErrorBannerProps {
   error: unknown;
@@ -16,7 +22,7 @@ interface AiErrorBannerProps {
 export function AiErrorBanner({ error, fallbackMessage }: AiErrorBannerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const code = WORDED_CODES.find((wordedCode) => wordedCode === getErrorCode(error)) ?? 'ai_failed';
+  const code = TRANSLATED_ERROR_CODES.find((translatedCode) => translatedCode === getErrorCode(error)) ?? 'ai_failed';
   const paywallAction = {
     label: t('aiHelp.showPro'),
     onPress: () => navigation.navigate('Paywall', { reason: 'aiHelp' }),

@@ -17,6 +17,7 @@ import {
   useAnnouncement,
   useMutationFeedback,
 } from '@/components';
+import { ALLERGY_STATUSES } from '@/domain/records';
 import { joinDetails } from '@/domain/text';
 import { formatAllergy } from '@/i18n/allergens';
 import { playSuccessHaptic } from '@/services/haptics';
@@ -25,8 +26,6 @@ import { useDeleteAllergyMutation, useSaveAllergyMutation } from '@/store/allerg
 import { spacing, useAppTheme } from '@/theme';
 
 import type { ProposalReview } from '../hooks/useAllergenAssistant';
-
-const STATUSES = ['suspected', 'confirmed'] as const;
 
 interface ProposalCardProps extends ProposalReview {
   petId: string;
@@ -90,7 +89,7 @@ export function ProposalCard({ petId, proposal, allergy, isSkipped, onSkipChange
       <SegmentedControl
         label={t('allergies.statusLabel')}
         isLabelHidden
-        options={STATUSES.map((value) => ({ value, label: t(`allergies.status.${value}`) }))}
+        options={ALLERGY_STATUSES.map((value) => ({ value, label: t(`allergies.status.${value}`) }))}
         value={status}
         onChange={setStatus}
       />

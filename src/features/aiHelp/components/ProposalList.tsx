@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, EmptyState } from '@/components';
+import { getAllergenKey } from '@/domain/allergenChoices';
 import type { Pet } from '@/domain/records';
 import { formatAllergy, formatInlineLabel } from '@/i18n/allergens';
 import { formatList } from '@/i18n/format';
@@ -10,8 +11,7 @@ import { formatList } from '@/i18n/format';
 import { AssistantIntro } from './AssistantIntro';
 import { ProposalCard } from './ProposalCard';
 import type { ProposalReview } from '../hooks/useAllergenAssistant';
-import { type Proposal } from '../utils/resolveProposals';
-import { getAllergenKey } from '@/domain/allergenChoices';
+import type { Proposal } from '../utils/resolveProposals';
 
 interface ProposalListProps {
   pet: Pet;

@@ -12,17 +12,14 @@ import {
   FormTextField,
   useMutationFeedback,
 } from '@/components';
+import type { AllergenChoice } from '@/domain/allergenChoices';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { mergeEdits } from '@/domain/mergeEdits';
-import type { Allergy } from '@/domain/records';
+import { type Allergy, ALLERGY_STATUSES } from '@/domain/records';
 import { trimToNull } from '@/domain/text';
 import { formatAllergy } from '@/i18n/allergens';
 import { createRecordId } from '@/services/ids';
 import { useDeleteAllergyMutation, useSaveAllergyMutation } from '@/store/allergiesApi';
-
-import type { AllergenChoice } from '@/domain/allergenChoices';
-
-const STATUSES = ['suspected', 'confirmed'] as const;
 
 interface AllergySheetProps {
   petId: string;
@@ -68,7 +65,7 @@ export function AllergySheet({ petId, choice, allergy, onClose, onSaved }: Aller
           name="status"
           label={t('allergies.statusLabel')}
           hint={t('allergies.statusHint')}
-          options={STATUSES.map((value) => ({ value, label: t(`allergies.status.${value}`) }))}
+          options={ALLERGY_STATUSES.map((value) => ({ value, label: t(`allergies.status.${value}`) }))}
         />
         <FormTextField
           name="note"

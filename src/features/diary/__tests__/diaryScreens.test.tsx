@@ -8,6 +8,13 @@ import { buildDiaryEntry, buildDiaryWithTrigger, getPastTimestamp } from '@dev/t
 import { buildPlan } from '@dev/testing/dietBuilders';
 import { flushUpdates, renderApp } from '@dev/testing/renderApp';
 import { buildPersonalFood } from '@dev/testing/scanBuilders';
+import { setCurrentTime } from '@dev/testing/setCurrentTime';
+
+const CURRENT_TIME = '2027-01-09T12:00';
+
+// The records below are dated when the module loads.
+setCurrentTime(CURRENT_TIME);
+beforeEach(() => setCurrentTime(CURRENT_TIME));
 
 const pet = buildPet();
 const petId = pet.id;

@@ -1,7 +1,6 @@
 import { parseLocalDate } from '@/domain/dates';
+import { isBadDuringElimination, isOutsideDiet } from '@/features/eliminationDiet';
 import { buildDiaryEntry } from '@dev/testing/diaryBuilders';
-
-import { isBadDuringElimination, isOutsideDiet } from '../utils/dietWarnings';
 
 const DIET = {
   plan: { protein: 'rabbit', carb: 'potato', prescribedFood: null, startDate: '2027-01-01', phase: 'elimination' },

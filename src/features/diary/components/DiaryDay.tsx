@@ -8,11 +8,11 @@ import { formatLocalTime } from '@/domain/dates';
 import type { DayGroup } from '@/domain/groupByDay';
 import type { DiaryEntry } from '@/domain/records';
 import { joinDetails } from '@/domain/text';
+import { isOutsideDiet } from '@/features/eliminationDiet';
 import { formatDisplayNumber, formatDisplayTime, formatRelativeDay } from '@/i18n/format';
 import type { Diet } from '@/services/database/diets';
 import { sizes, spacing } from '@/theme';
 
-import { isOutsideDiet } from '../utils/dietWarnings';
 import { TOLERANCE_STYLES } from '../utils/tolerances';
 
 interface DiaryDayProps {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components';
+import { isBadDuringElimination } from '@/features/eliminationDiet';
 import { ReadOnlyBanner } from '@/features/pets';
 import type { Diet } from '@/services/database/diets';
 import type { PetProfile } from '@/services/database/pets';
@@ -12,7 +13,6 @@ import { spacing } from '@/theme';
 import { RecentFoods } from './RecentFoods';
 import { WeekCard } from './WeekCard';
 import type { DiaryContent } from '../hooks/useDiary';
-import { isBadDuringElimination } from '../utils/dietWarnings';
 
 interface DiaryOverviewProps {
   pet: PetProfile;

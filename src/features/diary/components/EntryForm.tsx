@@ -15,7 +15,8 @@ import {
   Screen,
   TimeField,
 } from '@/components';
-import { TrialFoodNotice, useRunningDiet } from '@/features/eliminationDiet';
+import { TOLERANCES } from '@/domain/records';
+import { hasCurrentDietStatus, isEliminationDate, TrialFoodNotice, useRunningDiet } from '@/features/eliminationDiet';
 import { ReadOnlyBanner } from '@/features/pets';
 import type { PetProfile } from '@/services/database/pets';
 import { useToday } from '@/services/useToday';
@@ -24,11 +25,10 @@ import { spacing } from '@/theme';
 import { FoodField } from './FoodField';
 import { SymptomsField } from './SymptomsField';
 import { useEntryEditor } from '../hooks/useEntryEditor';
-import { hasCurrentDietStatus, isEliminationDate } from '../utils/dietWarnings';
 import type { EntryDraft } from '../utils/entryForm';
-import { TOLERANCE_STYLES, TOLERANCES } from '../utils/tolerances';
+import { TOLERANCE_STYLES } from '../utils/tolerances';
 
-/** The server refuses timestamps before 1970. */
+/** Keeps `date` above the server's minimum year, 1970, in every time zone. */
 const MIN_DATE = '2000-01-01';
 
 interface EntryFormProps {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Field, IconButton, ListRow, RowGroup } from '@/components';
 import { analyzeFood } from '@/domain/verdict';
-import { describeFoodRow } from '@/features/scanHistory';
+import { describeFoodRow } from '@/features/products';
 import type { DiaryFood } from '@/services/database/diaryEntries';
+import { buildFoodInput } from '@/services/database/foodSources';
 import type { PetProfile } from '@/services/database/pets';
-import { buildFoodInput } from '@/services/database/products';
 import { useGetFoodSourcesQuery } from '@/store/productsApi';
 
 interface SelectedFoodProps {

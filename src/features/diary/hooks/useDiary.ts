@@ -1,11 +1,9 @@
-import { addLocalDays } from '@/domain/dates';
+import { addLocalDays, getLocalDate } from '@/domain/dates';
 import { type DayGroup, groupByDay } from '@/domain/groupByDay';
 import type { DiaryEntry } from '@/domain/records';
 import type { RecentFood } from '@/services/database/diaryEntries';
 import { useToday } from '@/services/useToday';
 import { useListDiaryEntriesQuery, useListDiaryPagesInfiniteQuery, useListRecentFoodsQuery } from '@/store/diaryApi';
-
-import { getEntryDate } from '../utils/dietWarnings';
 
 const WEEK_DAY_COUNT = 7;
 
@@ -45,7 +43,7 @@ export function useDiary(petId: string): Diary {
         days: groupByDay(entries, (entry) => entry.date),
         weekDays: weekDates.map((date) => ({
           date,
-          items: weekEntries.filter((entry) => getEntryDate(entry) === date),
+          items: weekEntries.filter((entry) => getLocalDate(entry.date) === date),
         })),
         recentFoods,
       },

@@ -1,7 +1,7 @@
 import { type AnyObjectSchema, object, string } from 'yup';
 
 import { createTextSchema } from '@/components';
-import { formatLocalDate, formatLocalDateTime, formatLocalTime, parseLocalDate } from '@/domain/dates';
+import { formatLocalDateTime, formatLocalTime, getLocalDate, parseLocalDate } from '@/domain/dates';
 import { MAX_AMOUNT_GRAMS, MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from '@/domain/limits';
 import type { LocalDate, LocalTime } from '@/domain/records';
 import { trimToNull } from '@/domain/text';
@@ -69,7 +69,7 @@ export function createEntryFormValues(entry: EntryDraft): EntryFormValues {
     amount: String(entry.amountGrams ?? ''),
     tolerance: entry.tolerance,
     symptoms: entry.symptoms ?? '',
-    date: formatLocalDate(new Date(entry.date)),
+    date: getLocalDate(entry.date),
     time: formatLocalTime(new Date(entry.date)),
   };
 }

@@ -3,13 +3,12 @@ import Meh from 'lucide-react-native/icons/face-neutral';
 import Frown from 'lucide-react-native/icons/face-slightly-frowning';
 import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 
-import type { DiaryEntry } from '@/domain/records';
+import { type DiaryEntry, TOLERANCES } from '@/domain/records';
 import type { Tone } from '@/theme';
 
 export type Tolerance = DiaryEntry['tolerance'];
 
 /** From best to worst. */
-export const TOLERANCES: Tolerance[] = ['good', 'mild', 'bad'];
 
 export const TOLERANCE_STYLES: Record<Tolerance, { icon: LucideIcon; tone: Tone }> = {
   good: { icon: Smile, tone: 'success' },

@@ -1,9 +1,16 @@
 import { addLocalDays, getToday } from '@/domain/dates';
 import { buildChallenge, buildChecks, buildDiet, buildPlan } from '@dev/testing/dietBuilders';
+import { setCurrentTime } from '@dev/testing/setCurrentTime';
 
 import { getDayNumber, listDietDays } from '../utils/dietDays';
 import { formatDietStatus } from '../utils/dietLabels';
 import { computeDietOutcome, getDietStage, isChallengeOffered, listWaitReasons } from '../utils/dietRules';
+
+const CURRENT_TIME = '2027-01-09T12:00';
+
+// The records below are dated when the module loads.
+setCurrentTime(CURRENT_TIME);
+beforeEach(() => setCurrentTime(CURRENT_TIME));
 
 const today = getToday();
 

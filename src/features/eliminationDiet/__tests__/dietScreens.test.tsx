@@ -9,6 +9,13 @@ import { buildPet } from '@dev/testing/builders';
 import { buildDiaryEntry } from '@dev/testing/diaryBuilders';
 import { buildChallenge, buildChecks, buildPlan } from '@dev/testing/dietBuilders';
 import { flushUpdates, renderApp } from '@dev/testing/renderApp';
+import { setCurrentTime } from '@dev/testing/setCurrentTime';
+
+const CURRENT_TIME = '2027-01-09T12:00';
+
+// The records below are dated when the module loads.
+setCurrentTime(CURRENT_TIME);
+beforeEach(() => setCurrentTime(CURRENT_TIME));
 
 const pet = buildPet({ vetPhone: '+44 (0)20 7946 0142' });
 const petId = pet.id;

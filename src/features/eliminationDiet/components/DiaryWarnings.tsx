@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components';
-import { addLocalDays, formatLocalDate } from '@/domain/dates';
+import { addLocalDays, getLocalDate } from '@/domain/dates';
 import { formatDisplayDate } from '@/i18n/format';
 import { useToday } from '@/services/useToday';
 import { useListDiaryEntriesQuery } from '@/store/diaryApi';
 
 import type { DietProps } from './DietProps';
 import { useTrialFoodActions } from '../hooks/useTrialFoodActions';
-import { getDietOnDate } from '../utils/dietDays';
-import { getTrialFoodStatus } from '../utils/trialFoods';
+import { isBadDuringElimination, isOutsideDiet } from '../utils/dietWarnings';
 
 /** A flare can follow a meal by this long. */
 const WARNING_DURATION_DAYS = 14;
@@ -25,14 +24,9 @@ export function DiaryWarnings({ pet, diet }: DietProps): ReactElement {
     startDate: addLocalDays(today, -WARNING_DURATION_DAYS),
     endDate: today,
   });
-  const meals = entries
-    .map((entry) => ({ ...entry, name: entry.foodText, date: formatLocalDate(new Date(entry.date)) }))
-    .filter(({ date }) => date >= diet.plan.startDate)
-    .reverse();
-  const badMeal = meals.find(
-    ({ tolerance, date }) => tolerance === 'bad' && getDietOnDate(diet, date).challenges.length === 0,
-  );
-  const outsideMeal = meals.find((meal) => getTrialFoodStatus(getDietOnDate(diet, meal.date), meal) === 'outsideDiet');
+  const meals = entries.map((entry) => ({ ...entry, name: entry.foodText })).reverse();
+  const badMeal = meals.find((meal) => isBadDuringElimination(diet, meal));
+  const outsideMeal = meals.find((meal) => isOutsideDiet(diet, meal));
 
   return (
     <>
@@ -40,7 +34,10 @@ export function DiaryWarnings({ pet, diet }: DietProps): ReactElement {
         <Banner
           tone="warning"
           title={t('eliminationDiet.badEntry.title')}
-          message={t('eliminationDiet.badEntry.message', { food: badMeal.name, date: formatDisplayDate(badMeal.date) })}
+          message={t('eliminationDiet.badEntry.message', {
+            food: badMeal.name,
+            date: formatDisplayDate(getLocalDate(badMeal.date)),
+          })}
         />
       )}
       {outsideMeal && (
@@ -49,7 +46,7 @@ export function DiaryWarnings({ pet, diet }: DietProps): ReactElement {
           title={t('eliminationDiet.outsideFood.title')}
           message={t('eliminationDiet.outsideFood.message', {
             food: outsideMeal.name,
-            date: formatDisplayDate(outsideMeal.date),
+            date: formatDisplayDate(getLocalDate(outsideMeal.date)),
           })}
           action={
             pet.isReadOnly

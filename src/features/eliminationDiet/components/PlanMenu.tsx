@@ -8,13 +8,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, OptionSheet, type SheetOption } from '@/components';
+import { DAYS_PER_WEEK } from '@/domain/dates';
 import { MAX_PLAN_LENGTH_DAYS } from '@/domain/limits';
 import type { EliminationPlan } from '@/domain/records';
 import { formatDisplayDate } from '@/i18n/format';
 
 import { usePlanActions } from '../hooks/usePlanActions';
 import { useOpenDiet } from '../hooks/useRunningDiet';
-import { DAYS_PER_WEEK, getPlannedEndDate } from '../utils/dietDays';
+import { getPlannedEndDate } from '../utils/dietDays';
 
 const EXTENDED_LENGTHS_DAYS = [49, 56, 63, 70, 77, MAX_PLAN_LENGTH_DAYS];
 

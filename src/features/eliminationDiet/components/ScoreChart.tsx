@@ -5,9 +5,10 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle, Line, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components';
+import { DAYS_PER_WEEK } from '@/domain/dates';
 import { fontFamilies, spacing, typography, useAppTheme } from '@/theme';
 
-import { DAYS_PER_WEEK, type DietDay } from '../utils/dietDays';
+import type { DietDay } from '../utils/dietDays';
 
 const CHART_HEIGHT = 160;
 /** Beyond this many days, thick strokes would close the gaps. */

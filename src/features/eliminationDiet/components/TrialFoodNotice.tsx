@@ -9,7 +9,7 @@ import { i18n } from '@/i18n';
 import { formatDisplayDate } from '@/i18n/format';
 import type { PetProfile } from '@/services/database/pets';
 
-import { type RunningDiet, useOpenDiet } from '../hooks/useRunningDiet';
+import { type OpenDiet, useOpenDiet } from '../hooks/useRunningDiet';
 import { useTrialFoodActions } from '../hooks/useTrialFoodActions';
 import { formatChallengedFood, formatPlanFood } from '../utils/dietLabels';
 import { findTrialFood, getTrialFoodStatus } from '../utils/trialFoods';
@@ -19,7 +19,7 @@ interface TrialFoodNoticeProps {
   food: FoodReference & { name: string };
 }
 
-function formatRestriction(diet: RunningDiet): string {
+function formatRestriction(diet: OpenDiet): string {
   const { plan, dayNumber } = diet;
   const food = formatPlanFood(plan);
   const allergen = formatChallengedFood(diet);

@@ -8,8 +8,6 @@ import { formatDietStatus } from '../utils/dietLabels';
 
 interface TodayCheckIn {
   pet: PetProfile;
-  /** For example "Day 23 of 56". */
-  statusLine: string;
   isDone: boolean;
 }
 
@@ -29,6 +27,6 @@ export function useTodayCheckIns(): TodayCheckIn[] {
   return pets.flatMap((pet) => {
     const diet = diets?.find(({ plan }) => plan.petId === pet.id);
     if (!diet || diet.plan.startDate > today || pet.isReadOnly) return [];
-    return { pet, statusLine: formatDietStatus(diet, today), isDone: diet.checks.some(({ date }) => date === today) };
+    return { pet, isDone: diet.checks.some(({ date }) => date === today) };
   });
 }

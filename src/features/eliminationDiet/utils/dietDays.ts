@@ -2,8 +2,6 @@ import { addLocalDays, countDaysBetween } from '@/domain/dates';
 import type { Challenge, DailyCheck, EliminationPlan, LocalDate } from '@/domain/records';
 import type { Diet } from '@/services/database/diets';
 
-export const DAYS_PER_WEEK = 7;
-
 export interface DietDay {
   dayNumber: number;
   date: LocalDate;

@@ -1,8 +1,8 @@
-import { countDaysBetween } from '@/domain/dates';
+import { countDaysBetween, DAYS_PER_WEEK } from '@/domain/dates';
 import type { DailyCheck, LocalDate, Species } from '@/domain/records';
 import type { Diet } from '@/services/database/diets';
 
-import { DAYS_PER_WEEK, getDayNumber, listRunningChallenges } from './dietDays';
+import { getDayNumber, listRunningChallenges } from './dietDays';
 
 export const SCORES = [0, 1, 2, 3] as const;
 export const SCORE_NAMES = ['itch', 'stool'] as const;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { type DocumentExport, useDocumentExport } from '@/components';
 import { useGetPhotoDataUriQuery } from '@/store/documentsApi';
 
-import { type DocumentExport, useDocumentExport } from './useDocumentExport';
 import type { CardContent } from '../utils/cardContent';
 import { renderCardHtml } from '../utils/renderCardHtml';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, ProgressRing, RowGroup } from '@/components';
 import { joinDetails } from '@/domain/text';
 import { getQualityLabel } from '@/domain/verdict';
+import { QUALITY_TONES } from '@/features/products';
 import type { SuitableFood } from '@/services/catalogue/search';
 
 const RING_SIZE = 46;
-const QUALITY_TONES = { good: 'success', fair: 'warning', poor: 'error' } as const;
 
 export function FoodCard({ food, onPress }: { food: SuitableFood; onPress: () => void }): ReactElement {
   const { t } = useTranslation();

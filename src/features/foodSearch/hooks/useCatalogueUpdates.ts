@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { addForegroundListener, addReconnectListener, useIsOnline } from '@/services/appLifecycle';
+import { addResumeListener, useIsOnline } from '@/services/appLifecycle';
 import { requestCatalogueUpdate, useUpdateCatalogueQuery } from '@/store/catalogueApi';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -19,6 +19,5 @@ export function useCatalogueUpdates(): void {
     const timer = setTimeout(() => dispatch(requestCatalogueUpdate()), RETRY_DELAY_MS);
     return () => clearTimeout(timer);
   }, [dispatch, hasFailed, isOnline]);
-  useEffect(() => addForegroundListener(() => dispatch(requestCatalogueUpdate())), [dispatch]);
-  useEffect(() => addReconnectListener(() => dispatch(requestCatalogueUpdate())), [dispatch]);
+  useEffect(() => addResumeListener(() => dispatch(requestCatalogueUpdate())), [dispatch]);
 }

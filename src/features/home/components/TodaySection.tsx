@@ -16,7 +16,7 @@ export function TodaySection(): ReactElement | null {
   if (checkIns.length === 0 && occurrences.length === 0) return null;
 
   return (
-    <Section title={t('common.today')}>
+    <Section title={t('formats.today')}>
       <RowGroup>
         {checkIns.map(({ pet, isDone }) => (
           <ListRow

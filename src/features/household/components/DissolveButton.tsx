@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useConfirm } from '@/components';
+import { Button, useConfirm, useMutationFeedback } from '@/components';
 import { useDissolveHouseholdMutation } from '@/store/householdApi';
 
 import type { HouseholdSectionProps } from './HouseholdSectionProps';
-import { useHouseholdFeedback } from '../hooks/useHouseholdFeedback';
+import { getHouseholdErrorMessage } from '../utils/getHouseholdErrorMessage';
 
 export function DissolveButton({ household, isOffline }: HouseholdSectionProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const reportChange = useHouseholdFeedback();
+  const reportMutation = useMutationFeedback(getHouseholdErrorMessage);
   const [dissolveHousehold, { isLoading }] = useDissolveHouseholdMutation();
 
   async function confirmDissolution(): Promise<void> {
@@ -20,7 +20,7 @@ export function DissolveButton({ household, isOffline }: HouseholdSectionProps):
       confirmLabel: t('household.dissolve.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await reportChange(dissolveHousehold(household.id), t('household.dissolve.done'));
+    if (isConfirmed) await reportMutation(dissolveHousehold(household.id), { message: t('household.dissolve.done') });
   }
 
   return (

@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useConfirm } from '@/components';
+import { Button, useConfirm, useMutationFeedback } from '@/components';
 import { formatList } from '@/i18n/format';
 import { useAccount } from '@/store/hooks';
 import { useCreateHouseholdMutation } from '@/store/householdApi';
 import { usePets } from '@/store/petHooks';
 
 import { JoinSheet } from './JoinSheet';
-import { useHouseholdFeedback } from '../hooks/useHouseholdFeedback';
+import { getHouseholdErrorMessage } from '../utils/getHouseholdErrorMessage';
 
 export function HouseholdSetupButtons({ isOffline }: { isOffline: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const reportChange = useHouseholdFeedback();
+  const reportMutation = useMutationFeedback(getHouseholdErrorMessage);
   const { isPro } = useAccount();
   const petNames = usePets().map((pet) => pet.name);
   const [createHousehold, { isLoading: isCreating }] = useCreateHouseholdMutation();
@@ -31,7 +31,7 @@ export function HouseholdSetupButtons({ isOffline }: { isOffline: boolean }): Re
           : t('household.create.noPetsMessage'),
       confirmLabel: t('household.create.confirm'),
     });
-    if (isConfirmed) await reportChange(createHousehold(), t('household.create.done'));
+    if (isConfirmed) await reportMutation(createHousehold(), { message: t('household.create.done') });
   }
 
   return (

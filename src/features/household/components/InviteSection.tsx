@@ -6,12 +6,12 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Section, useConfirm } from '@/components';
+import { Banner, Card, Section, useConfirm, useMutationFeedback } from '@/components';
 import { useRenewInviteMutation } from '@/store/householdApi';
 
 import type { HouseholdSectionProps } from './HouseholdSectionProps';
 import { InviteCode } from './InviteCode';
-import { useHouseholdFeedback } from '../hooks/useHouseholdFeedback';
+import { getHouseholdErrorMessage } from '../utils/getHouseholdErrorMessage';
 import { getInviteStatus } from '../utils/invites';
 
 interface InviteSectionProps extends HouseholdSectionProps {
@@ -22,7 +22,7 @@ export function InviteSection({ household, isCreator, isOffline, currentTime }: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const reportChange = useHouseholdFeedback();
+  const reportMutation = useMutationFeedback(getHouseholdErrorMessage);
   const [renewInvite] = useRenewInviteMutation();
   const status = getInviteStatus(household, currentTime);
   const name = household.members.find((member) => member.id === household.creatorId)?.displayName;
@@ -35,7 +35,7 @@ export function InviteSection({ household, isCreator, isOffline, currentTime }: 
         message: t('household.renew.message'),
         confirmLabel: t('household.renew.confirm'),
       }));
-    if (isConfirmed) await reportChange(renewInvite(household.id), t('household.renew.done'));
+    if (isConfirmed) await reportMutation(renewInvite(household.id), { message: t('household.renew.done') });
   }
 
   const renewAction =

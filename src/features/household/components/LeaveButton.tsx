@@ -2,18 +2,18 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useConfirm } from '@/components';
+import { Button, useConfirm, useMutationFeedback } from '@/components';
 import { useLeaveHouseholdMutation } from '@/store/householdApi';
 
 import type { HouseholdSectionProps } from './HouseholdSectionProps';
-import { useHouseholdFeedback } from '../hooks/useHouseholdFeedback';
 import { usePushBeforeLeaving } from '../hooks/usePushBeforeLeaving';
+import { getHouseholdErrorMessage } from '../utils/getHouseholdErrorMessage';
 
 export function LeaveButton({ household, isCreator, isOffline }: HouseholdSectionProps): ReactElement {
   const { t } = useTranslation();
   const pushChanges = usePushBeforeLeaving();
   const confirm = useConfirm();
-  const reportChange = useHouseholdFeedback();
+  const reportMutation = useMutationFeedback(getHouseholdErrorMessage);
   const [leaveHousehold] = useLeaveHouseholdMutation();
   const [isLeaving, setIsLeaving] = useState(false);
 
@@ -29,7 +29,7 @@ export function LeaveButton({ household, isCreator, isOffline }: HouseholdSectio
     });
     if (!isConfirmed) return;
     setIsLeaving(true);
-    if (await pushChanges()) await reportChange(leaveHousehold(household.id), t('household.leave.done'));
+    if (await pushChanges()) await reportMutation(leaveHousehold(household.id), { message: t('household.leave.done') });
     setIsLeaving(false);
   }
 

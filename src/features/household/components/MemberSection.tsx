@@ -2,27 +2,27 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListRow, RowGroup, Section, useConfirm } from '@/components';
-import { formatLocalDate } from '@/domain/dates';
+import { IconButton, ListRow, RowGroup, Section, useConfirm, useMutationFeedback } from '@/components';
+import { getLocalDate } from '@/domain/dates';
 import { formatDisplayDate } from '@/i18n/format';
 import { useAccount } from '@/store/hooks';
 import { type HouseholdMember, useRemoveMemberMutation } from '@/store/householdApi';
 
 import type { HouseholdSectionProps } from './HouseholdSectionProps';
 import { UserAvatar } from './UserAvatar';
-import { useHouseholdFeedback } from '../hooks/useHouseholdFeedback';
+import { getHouseholdErrorMessage } from '../utils/getHouseholdErrorMessage';
 import { MAX_MEMBER_COUNT } from '../utils/invites';
 
 export function MemberSection({ household, isCreator, isOffline }: HouseholdSectionProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const reportChange = useHouseholdFeedback();
+  const reportMutation = useMutationFeedback(getHouseholdErrorMessage);
   const { id: userId } = useAccount();
   const [removeMember] = useRemoveMemberMutation();
 
   function formatRole({ id, joinedAt }: HouseholdMember): string {
     if (id === household.creatorId) return t('household.members.creator');
-    return t('household.members.joined', { date: formatDisplayDate(formatLocalDate(new Date(joinedAt))) });
+    return t('household.members.joined', { date: formatDisplayDate(getLocalDate(joinedAt)) });
   }
 
   async function confirmRemoval({ id: memberId, displayName: name }: HouseholdMember): Promise<void> {
@@ -33,7 +33,9 @@ export function MemberSection({ household, isCreator, isOffline }: HouseholdSect
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await reportChange(removeMember({ householdId: household.id, memberId }), t('household.remove.done', { name }));
+    await reportMutation(removeMember({ householdId: household.id, memberId }), {
+      message: t('household.remove.done', { name }),
+    });
   }
 
   return (

@@ -2,7 +2,7 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, RowGroup, Section, useConfirm } from '@/components';
+import { Button, ListRow, RowGroup, Section, useConfirm, useMutationFeedback } from '@/components';
 import { joinDetails } from '@/domain/text';
 import { PetAvatar } from '@/features/pets';
 import type { PetProfile } from '@/services/database/pets';
@@ -11,7 +11,7 @@ import { usePets } from '@/store/petHooks';
 import { sizes } from '@/theme';
 
 import type { HouseholdSectionProps } from './HouseholdSectionProps';
-import { useHouseholdFeedback } from '../hooks/useHouseholdFeedback';
+import { getHouseholdErrorMessage } from '../utils/getHouseholdErrorMessage';
 import { groupPetsByScope } from '../utils/groupPetsByScope';
 
 function PetRow({ pet, action }: { pet: PetProfile; action?: ReactNode }): ReactElement {
@@ -30,7 +30,7 @@ function PetRow({ pet, action }: { pet: PetProfile; action?: ReactNode }): React
 export function PetSections({ household, isOffline }: HouseholdSectionProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const reportChange = useHouseholdFeedback();
+  const reportMutation = useMutationFeedback(getHouseholdErrorMessage);
   const { personalPets, sharedPets } = groupPetsByScope(usePets());
   const [sharePet, { isLoading, originalArgs }] = useSharePetMutation();
 
@@ -41,7 +41,9 @@ export function PetSections({ household, isOffline }: HouseholdSectionProps): Re
       confirmLabel: t('household.share.confirm'),
     });
     if (!isConfirmed) return;
-    await reportChange(sharePet({ householdId: household.id, petId }), t('household.share.done', { name }));
+    await reportMutation(sharePet({ householdId: household.id, petId }), {
+      message: t('household.share.done', { name }),
+    });
   }
 
   return (

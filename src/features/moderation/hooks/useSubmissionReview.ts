@@ -3,8 +3,7 @@ import { type FormikProps, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard, useToast } from '@/components';
-import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
+import { useDiscardConfirmation, useDiscardGuard, useToast } from '@/components';
 import { createProductSchema, parseProductFormValues, type ProductFormValues } from '@/features/submissions';
 import { getErrorMessage } from '@/services/api/getErrorMessage';
 import { isNoLongerPendingError, useDecideSubmissionMutation } from '@/store/moderationApi';

@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 
 import { PetAvatar } from './PetAvatar';
 
-/** Changes the selected pet. It brings its own gutter, and renders nothing for a single pet. */
+/** Changes the selected pet. It has its own horizontal padding, and renders nothing for a single pet. */
 export function PetSwitcher(): ReactElement | null {
   const { t } = useTranslation();
   const { pets, selectedPet, selectPet } = usePetSelection();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components';
+import { isSharedPet } from '@/domain/records';
 import type { PetProfile } from '@/services/database/pets';
 
 /** Renders nothing for an editable pet. */
@@ -17,7 +18,7 @@ export function ReadOnlyBanner({ pet }: { pet: PetProfile }): ReactElement | nul
       icon={Lock}
       tone="primary"
       title={t('pets.readOnly.title', { name: pet.name })}
-      message={t('householdId' in pet.ownerScope ? 'pets.readOnly.householdMessage' : 'pets.readOnly.message')}
+      message={t(isSharedPet(pet) ? 'pets.readOnly.householdMessage' : 'pets.readOnly.message')}
       action={{
         label: t('pets.readOnly.action'),
         onPress: () => navigation.navigate('Paywall', { reason: 'petLimit' }),

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
+import { isSharedPet } from '@/domain/records';
 import { useAccount } from '@/store/hooks';
 import { useGetHouseholdQuery } from '@/store/householdApi';
 import { usePets } from '@/store/petHooks';
@@ -16,7 +17,7 @@ export function usePetAllowance(): PetAllowance {
   const { householdId, isPro } = useAccount();
   const { currentData: household } = useGetHouseholdQuery(householdId ?? skipToken);
   const pets = usePets();
-  const householdPets = pets.filter((pet) => 'householdId' in pet.ownerScope);
+  const householdPets = pets.filter(isSharedPet);
   // Offline, a read-only pet is the only evidence that the creator's Pro has ended.
   const isCreatorPro = household?.isCreatorPro ?? !householdPets.some((pet) => pet.isReadOnly);
 

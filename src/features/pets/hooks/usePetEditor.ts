@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useDiscardGuard, useMutationFeedback } from '@/components';
 import { mergeEdits } from '@/domain/mergeEdits';
-import type { Pet } from '@/domain/records';
+import { isSharedPet, type Pet } from '@/domain/records';
 import { createRecordId } from '@/services/ids';
 import { useAccount } from '@/store/hooks';
 import { usePetSelection } from '@/store/petHooks';
@@ -59,7 +59,7 @@ export function usePetEditor(pet: Pet | undefined): PetEditor {
     if (!pet) return;
     const isConfirmed = await confirm({
       title: t('pets.deleteTitle', { name: pet.name }),
-      message: t('householdId' in pet.ownerScope ? 'pets.deleteSharedMessage' : 'pets.deleteMessage'),
+      message: t(isSharedPet(pet) ? 'pets.deleteSharedMessage' : 'pets.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, ListRow, ProgressRing, RowGroup, Sheet } from '@/components';
 import { joinDetails } from '@/domain/text';
-import type { QualityLabel, QualityScore, QualityTermId } from '@/domain/verdict';
+import type { QualityScore, QualityTermId } from '@/domain/verdict';
 import { formatDisplayNumber } from '@/i18n/format';
-import type { Tone } from '@/theme';
+
+import { QUALITY_TONES } from '../utils/qualityTones';
 
 const MAX_SCORE = 100;
-const LABEL_TONES: Record<QualityLabel, Tone> = { poor: 'error', fair: 'warning', good: 'success' };
 
 function formatPoints(points: number): string {
   return points < 0 ? `−${-points}` : `+${points}`;
@@ -46,7 +46,7 @@ export function QualityCard({ quality: { score, label, terms, facts } }: { quali
               progress={score / MAX_SCORE}
               text={String(score)}
               label={scoreText}
-              tone={LABEL_TONES[label]}
+              tone={QUALITY_TONES[label]}
             />
           }
           title={title}

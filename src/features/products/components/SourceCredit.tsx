@@ -1,11 +1,10 @@
-import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Touchable, useToast } from '@/components';
-import { formatLocalDate } from '@/domain/dates';
+import { AppText, Touchable, useOpenUrl } from '@/components';
+import { getLocalDate } from '@/domain/dates';
 import { formatDisplayDate } from '@/i18n/format';
 import type { Product } from '@/services/database/products';
 import { sizes, useAppTheme } from '@/theme';
@@ -17,7 +16,7 @@ export function SourceCredit({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
 
   const content = (
     <>
@@ -28,18 +27,14 @@ export function SourceCredit({
         {sourceUrl !== null && <ExternalLink size={14} color={colors.primary} />}
       </View>
       <AppText variant="caption" tone="muted" align="center">
-        {t('products.source.updated', { date: formatDisplayDate(formatLocalDate(new Date(updatedAt))) })}
+        {t('products.source.updated', { date: formatDisplayDate(getLocalDate(updatedAt)) })}
       </AppText>
     </>
   );
 
   if (!sourceUrl) return <View style={styles.credit}>{content}</View>;
   return (
-    <Touchable
-      role="link"
-      onPress={() => openURL(sourceUrl).catch(() => showToast({ message: t('common.errorMessage'), tone: 'error' }))}
-      style={styles.credit}
-    >
+    <Touchable role="link" onPress={() => openUrl(sourceUrl)} style={styles.credit}>
       {content}
     </Touchable>
   );

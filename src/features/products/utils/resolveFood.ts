@@ -1,6 +1,7 @@
 import type { FoodReference, PersonalFood } from '@/domain/records';
 import { analyzeFood, type FoodAnalysis } from '@/domain/verdict';
-import { buildFoodInput, type FoodSources, type Product } from '@/services/database/products';
+import { buildFoodInput, type FoodSources } from '@/services/database/foodSources';
+import type { Product } from '@/services/database/products';
 
 export interface ResolvedFood {
   reference: FoodReference;

@@ -119,6 +119,15 @@ describe('doses', () => {
 
     expect(await screen.findByText(/doses that others ticked off may be missing/)).toBeOnTheScreen();
   });
+
+  it('warns of missing ticks when the phone is connected and sync fails', async () => {
+    const services = createTestServices();
+    services.server.setSwitches({ isFailing: true });
+
+    await renderRoute(detailRoute, { pet: [{ ...pet, ownerScope: { householdId: 'household' } }] }, { services });
+
+    expect(await screen.findByText(/doses that others ticked off may be missing/)).toBeOnTheScreen();
+  });
 });
 
 describe('editor', () => {

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorState, ListRow, LoadingState, RowGroup, Section } from '@/components';
+import { getDatePart } from '@/domain/dates';
 import { formatDisplayTime, formatRelativeDay } from '@/i18n/format';
 import { useCurrentMinute } from '@/services/useCurrentMinute';
 import { useListReminderDosesQuery } from '@/store/remindersApi';
@@ -10,7 +11,7 @@ import { useListReminderDosesQuery } from '@/store/remindersApi';
 import { DoseCheckbox } from './DoseCheckbox';
 import { getDoseStatus } from '../utils/getDoseStatus';
 import { listDayOccurrences, type PetReminder } from '../utils/listDayOccurrences';
-import { findPreviousOccurrenceDate, getDatePart, getTimePart } from '../utils/occurrences';
+import { findPreviousOccurrenceDate, getTimePart } from '../utils/occurrences';
 
 const COLLAPSED_DAY_COUNT = 2;
 const EXPANDED_DAY_COUNT = 14;

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components';
+import { isSharedPet } from '@/domain/records';
 import { useIsOnline } from '@/services/appLifecycle';
+import { useSyncStatus } from '@/store/syncHooks';
 
 import type { PetReminder } from '../utils/listDayOccurrences';
 
@@ -11,10 +13,11 @@ import type { PetReminder } from '../utils/listDayOccurrences';
 export function OfflineDoseBanner({ petReminders }: { petReminders: PetReminder[] }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { isRetrying } = useSyncStatus();
   const hasSharedMedication = petReminders.some(
-    ({ reminder, pet }) => reminder.type === 'medication' && 'householdId' in pet.ownerScope,
+    ({ reminder, pet }) => reminder.type === 'medication' && isSharedPet(pet),
   );
-  if (isOnline || !hasSharedMedication) return null;
+  if ((isOnline && !isRetrying) || !hasSharedMedication) return null;
 
   return <Banner tone="warning" icon={CloudOff} message={t('reminders.dose.offline')} />;
 }

@@ -27,7 +27,7 @@ export function ReminderListHeader({ hasActiveReminders, type, onTypeChange }: R
       <PermissionBanner hasActiveReminders={hasActiveReminders} />
       <OfflineDoseBanner petReminders={occurrences} />
       {occurrences.length > 0 && (
-        <Section title={t('common.today')}>
+        <Section title={t('formats.today')}>
           <RowGroup>
             {occurrences.map((occurrence) => (
               <OccurrenceRow key={occurrence.key} occurrence={occurrence} />

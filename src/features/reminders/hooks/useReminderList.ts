@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { getDatePart } from '@/domain/dates';
 import type { Reminder } from '@/domain/records';
 import { useCurrentMinute } from '@/services/useCurrentMinute';
 import { usePets } from '@/store/petHooks';
@@ -7,7 +8,6 @@ import { useListCurrentRemindersQuery, useListPastRemindersQuery } from '@/store
 
 import { joinPets } from '../utils/listDayOccurrences';
 import { listReminderItems, type ReminderItem } from '../utils/listReminderItems';
-import { getDatePart } from '../utils/occurrences';
 
 const PAGE_SIZE = 30;
 
@@ -18,7 +18,7 @@ interface ReminderList {
   hasActiveReminders: boolean;
   isError: boolean;
   refetch: () => Promise<unknown>;
-  loadMore: () => void;
+  loadNextPage: () => void;
 }
 
 export function useReminderList(type: Reminder['type']): ReminderList {
@@ -38,7 +38,7 @@ export function useReminderList(type: Reminder['type']): ReminderList {
     hasActiveReminders: current.data?.some((reminder) => reminder.active) ?? false,
     isError: current.isError || past.isError,
     refetch: () => Promise.all([current.refetch(), past.refetch()]),
-    loadMore() {
+    loadNextPage() {
       if (past.currentData?.length === limit) setLimit(limit + PAGE_SIZE);
     },
   };

@@ -38,7 +38,7 @@ export function RemindersScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { selectedPet } = usePetSelection();
   const [type, setType] = useState<Reminder['type']>('medication');
-  const { items, hasActiveReminders, isError, refetch, loadMore } = useReminderList(type);
+  const { items, hasActiveReminders, isError, refetch, loadNextPage } = useReminderList(type);
 
   function addReminder(): void {
     if (selectedPet) navigation.navigate('ReminderEditor', { petId: selectedPet.id, type });
@@ -92,7 +92,7 @@ export function RemindersScreen(): ReactElement {
         ListEmptyComponent={items ? emptyState : <LoadingState />}
         ListFooterComponent={hasActiveReminders ? <ExactAlarmRow /> : null}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadMore}
+        onEndReached={loadNextPage}
         refreshControl={<AppRefreshControl onRefresh={() => dispatch(runSync())} />}
         contentContainerStyle={contentStyle}
       />

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { addLocalDays, formatLocalDate, parseLocalDate } from '@/domain/dates';
+import { addLocalDays, formatLocalDate, getDatePart, parseLocalDate } from '@/domain/dates';
 import type { Dose, LocalDate, LocalTime, Pet, Reminder } from '@/domain/records';
 import { joinDetails } from '@/domain/text';
 import type { NotificationRequest, NotificationTrigger } from '@/services/notifications/NotificationService';
 
-import { findOccurrenceDate, findPatternDate, getDatePart, listTimes, MIN_DAYS_PER_MONTH } from './occurrences';
+import { findOccurrenceDate, findPatternDate, listTimes, MIN_DAYS_PER_MONTH } from './occurrences';
 
 /** iOS keeps no more pending notifications than this. */
 const MAX_NOTIFICATION_COUNT = 64;

@@ -1,11 +1,11 @@
 import type { Day } from 'date-fns';
 
-import { formatLocalDateTime, getToday, parseLocalDate } from '@/domain/dates';
+import { formatLocalDateTime, getDatePart, getToday, parseLocalDate } from '@/domain/dates';
 import type { Dose, LocalDateTime } from '@/domain/records';
 import { i18n } from '@/i18n';
 import { formatDisplayDate, formatDisplayTime, formatList, formatRelativeDay } from '@/i18n/format';
 
-import { getDatePart, getTimePart, listTimes, type Schedule } from './occurrences';
+import { getTimePart, listTimes, type Schedule } from './occurrences';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 

@@ -1,7 +1,8 @@
+import { getDatePart } from '@/domain/dates';
 import type { Dose, LocalDate, LocalDateTime, Reminder } from '@/domain/records';
 import type { PetProfile } from '@/services/database/pets';
 
-import { getDatePart, listOccurrencesOn } from './occurrences';
+import { listOccurrencesOn } from './occurrences';
 
 export interface PetReminder {
   reminder: Reminder;

@@ -1,18 +1,20 @@
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 
-import { addLocalDays, countDaysBetween, formatLocalDate, parseLocalDate } from '@/domain/dates';
+import {
+  addLocalDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  formatLocalDate,
+  getDatePart,
+  parseLocalDate,
+} from '@/domain/dates';
 import type { LocalDate, LocalDateTime, LocalTime, Reminder } from '@/domain/records';
 
 export type Schedule = Pick<Reminder, 'at' | 'additionalTimes' | 'repeat' | 'endDate'>;
 
-const DAYS_PER_WEEK = 7;
 export const MIN_DAYS_PER_MONTH = 28;
 const MAX_DAYS_PER_MONTH = 31;
-
-export function getDatePart(dateTime: LocalDateTime): LocalDate {
-  return dateTime.slice(0, 10);
-}
 
 export function getTimePart(dateTime: LocalDateTime): LocalTime {
   return dateTime.slice(11);

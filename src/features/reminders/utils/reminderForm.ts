@@ -1,13 +1,13 @@
 import { type AnyObjectSchema, array, object, string } from 'yup';
 
 import { createTextSchema } from '@/components';
-import { addLocalDays, formatLocalDateTime, getToday } from '@/domain/dates';
+import { addLocalDays, formatLocalDateTime, getDatePart, getToday } from '@/domain/dates';
 import { MAX_LINE_LENGTH } from '@/domain/limits';
 import type { LocalDate, LocalTime, Reminder, SyncFields } from '@/domain/records';
 import { trimToNull } from '@/domain/text';
 import { i18n } from '@/i18n';
 
-import { findNextOccurrence, getDatePart, listTimes, type Schedule } from './occurrences';
+import { findNextOccurrence, listTimes, type Schedule } from './occurrences';
 
 const HOURS_PER_DAY = 24;
 

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components';
 import { joinDetails } from '@/domain/text';
 import { analyzeFood } from '@/domain/verdict';
-import { buildFoodInput } from '@/services/database/products';
+import { describeFoodRow } from '@/features/products';
+import { buildFoodInput } from '@/services/database/foodSources';
 import type { ScannedFood } from '@/services/database/scans';
 import { usePetSelection } from '@/store/petHooks';
-
-import { describeFoodRow } from '../utils/describeFoodRow';
 
 /** Shows the verdict for today's allergies of the pet that the food was scanned for, or else of the selected pet. */
 export function ScanRow({ scan, sources, action }: ScannedFood & { action?: ReactNode }): ReactElement {

@@ -4,16 +4,16 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '@/components';
 
-import type { CameraObstacle } from '../hooks/useCameraAccess';
+import type { CameraErrorStatus } from '../hooks/useCameraAccess';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 760;
 
 interface CameraNoticeProps {
-  obstacle: CameraObstacle;
+  errorStatus: CameraErrorStatus;
   onResolve: () => unknown;
 }
 
-export function CameraNotice({ obstacle, onResolve }: CameraNoticeProps): ReactElement {
+export function CameraNotice({ errorStatus, onResolve }: CameraNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
 
@@ -21,10 +21,10 @@ export function CameraNotice({ obstacle, onResolve }: CameraNoticeProps): ReactE
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         isCompact={windowHeight < MIN_REGULAR_WINDOW_HEIGHT}
-        mood={obstacle === 'undetermined' ? 'searching' : 'sleepy'}
-        title={t(`scanner.camera.${obstacle}.title`)}
-        message={t(`scanner.camera.${obstacle}.message`)}
-        action={{ label: t(`scanner.camera.${obstacle}.action`), onPress: onResolve }}
+        mood={errorStatus === 'undetermined' ? 'searching' : 'sleepy'}
+        title={t(`scanner.camera.${errorStatus}.title`)}
+        message={t(`scanner.camera.${errorStatus}.message`)}
+        action={{ label: t(`scanner.camera.${errorStatus}.action`), onPress: onResolve }}
       />
     </ScrollView>
   );

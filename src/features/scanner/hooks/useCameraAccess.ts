@@ -4,11 +4,11 @@ import { useEffect, useState } from 'react';
 import { addForegroundListener } from '@/services/appLifecycle';
 import { useServices } from '@/services/AppServices';
 
-export type CameraObstacle = 'undetermined' | 'denied' | 'unavailable';
+export type CameraErrorStatus = 'undetermined' | 'denied' | 'unavailable';
 
 interface CameraAccess {
-  status: 'checking' | 'granted' | CameraObstacle;
-  /** Takes the step that can remove the current obstacle. */
+  status: 'checking' | 'granted' | CameraErrorStatus;
+  /** Requests the permission, opens the settings or clears the mount error, depending on `status`. */
   requestAccess: () => unknown;
   reportMountError: () => void;
 }

@@ -72,7 +72,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
       <Screen layout="fixed" background={background} header={header}>
         <View style={styles.body}>
           {isCameraActive && <Viewfinder mode={mode} barcode={barcode} />}
-          {!hasCamera && <CameraNotice obstacle={status} onResolve={requestAccess} />}
+          {!hasCamera && <CameraNotice errorStatus={status} onResolve={requestAccess} />}
         </View>
         <ScannerControls
           mode={mode}

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 
-import { addForegroundListener, addReconnectListener } from '@/services/appLifecycle';
+import { addResumeListener } from '@/services/appLifecycle';
 import { useSyncSubmissionsQuery } from '@/store/submissionsApi';
 
 /** Sends queued submissions and fetches decisions at launch, on foreground and on reconnect. */
 export function useSubmissionQueue(): void {
   const { refetch } = useSyncSubmissionsQuery();
-  useEffect(() => addForegroundListener(refetch), [refetch]);
-  useEffect(() => addReconnectListener(refetch), [refetch]);
+  useEffect(() => addResumeListener(refetch), [refetch]);
 }

@@ -6,7 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 
-import { formatLocalDate } from '@/domain/dates';
+import { getLocalDate } from '@/domain/dates';
 import { joinDetails } from '@/domain/text';
 import { i18n } from '@/i18n';
 import { formatDisplayDate } from '@/i18n/format';
@@ -47,5 +47,5 @@ export function describePhotoStatus({ status, photoFileName, refusalCode }: Subm
 }
 
 export function formatSubmissionDetails({ brand, createdAt }: Pick<Submission, 'brand' | 'createdAt'>): string {
-  return joinDetails([brand, formatDisplayDate(formatLocalDate(new Date(createdAt)))]);
+  return joinDetails([brand, formatDisplayDate(getLocalDate(createdAt))]);
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ListRow, RowGroup, Section, useToast } from '@/components';
-import { formatLocalDate } from '@/domain/dates';
+import { getLocalDate } from '@/domain/dates';
 import { formatDisplayDate } from '@/i18n/format';
 import { useToday } from '@/services/useToday';
 import { useAccount } from '@/store/hooks';
@@ -32,7 +32,7 @@ export function SubscriptionSection(): ReactElement {
 
   function formatPlanStatus(): string {
     if (!isPro) return t('subscription.freeStatus');
-    const endDate = proExpiresAt && formatLocalDate(new Date(proExpiresAt));
+    const endDate = proExpiresAt && getLocalDate(proExpiresAt);
     // The date is in the past while the store cannot confirm a renewal.
     if (!endDate || endDate < today) return t('subscription.activeStatus');
     return t('subscription.periodStatus', { date: formatDisplayDate(endDate) });

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { addForegroundListener, addReconnectListener } from '@/services/appLifecycle';
+import { addResumeListener } from '@/services/appLifecycle';
 import { useServices } from '@/services/AppServices';
 import { useAccount, useAppDispatch } from '@/store/hooks';
 import { useDeliverPurchaseMutation } from '@/store/subscriptionApi';
@@ -24,8 +24,7 @@ export function usePurchaseDelivery(): void {
     void deliverUnfinishedPurchase();
     const listenerRemovers = [
       billing.addPurchaseListener(deliverPurchase),
-      addForegroundListener(deliverUnfinishedPurchase),
-      addReconnectListener(deliverUnfinishedPurchase),
+      addResumeListener(deliverUnfinishedPurchase),
     ];
     return () => listenerRemovers.forEach((removeListener) => removeListener());
   }, [billing, deliverPurchase]);

@@ -1,4 +1,4 @@
-import { formatLocalDate, parseLocalDate } from '@/domain/dates';
+import { getDatePart } from '@/domain/dates';
 import { i18n } from '@/i18n';
 import { formatAllergen, formatAllergy } from '@/i18n/allergens';
 import { formatDisplayDate } from '@/i18n/format';
@@ -30,7 +30,7 @@ export function formatRefusalTitle({ type, record }: Refusal): string {
     case 'challenge':
       return formatAllergen(record.allergenId);
     case 'dose':
-      return formatDisplayDate(formatLocalDate(parseLocalDate(record.scheduledAt)));
+      return formatDisplayDate(getDatePart(record.scheduledAt));
     case 'attachment':
       return record.fileName;
   }

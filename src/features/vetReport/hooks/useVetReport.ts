@@ -1,10 +1,9 @@
-import { subMonths } from 'date-fns/subMonths';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatLocalDate, parseLocalDate } from '@/domain/dates';
+import { useDocumentExport } from '@/components';
+import { addLocalMonths } from '@/domain/dates';
 import type { LocalDate } from '@/domain/records';
-import { useDocumentExport } from '@/features/emergencyCard';
 import { useCurrentMedications } from '@/features/reminders';
 import type { PetProfile } from '@/services/database/pets';
 import { useToday } from '@/services/useToday';
@@ -33,7 +32,7 @@ interface VetReportState {
 }
 
 function getPeriodStartDate(period: ReportPeriod, today: LocalDate): LocalDate | null {
-  return period === 'all' ? null : formatLocalDate(subMonths(parseLocalDate(today), PERIOD_MONTH_COUNTS[period]));
+  return period === 'all' ? null : addLocalMonths(today, -PERIOD_MONTH_COUNTS[period]);
 }
 
 export function useVetReport(petId: string): VetReportState {

@@ -1,5 +1,5 @@
-import { formatLocalDate } from '@/domain/dates';
-import type { DiaryEntry } from '@/domain/records';
+import { getLocalDate } from '@/domain/dates';
+import { type DiaryEntry, TOLERANCES } from '@/domain/records';
 import { formatDateRange } from '@/features/eliminationDiet';
 import { i18n } from '@/i18n';
 import { formatDisplayDate, formatDisplayNumber } from '@/i18n/format';
@@ -7,8 +7,6 @@ import { html, type Html, type HtmlValue } from '@/services/documents/html';
 
 import { renderTable, renderTruncationNote } from './reportElements';
 import type { VetReport } from './VetReport';
-
-const TOLERANCES = ['good', 'mild', 'bad'] as const;
 
 function renderEntryCount(tolerance: DiaryEntry['tolerance'], entryCount: number): HtmlValue {
   return entryCount > 0 ? html`<strong class="${tolerance}">${formatDisplayNumber(entryCount)}</strong>` : '–';
@@ -24,7 +22,7 @@ export function renderDiarySections({ foods, foodCount, reactions, reactionCount
     ],
     foods.map((food) => [
       food.foodText,
-      formatDateRange(formatLocalDate(new Date(food.firstDate)), formatLocalDate(new Date(food.lastDate))),
+      formatDateRange(getLocalDate(food.firstDate), getLocalDate(food.lastDate)),
       ...TOLERANCES.map((tolerance) => renderEntryCount(tolerance, food[`${tolerance}Count`])),
     ]),
   );
@@ -36,7 +34,7 @@ export function renderDiarySections({ foods, foodCount, reactions, reactionCount
       { title: i18n.t('vetReport.columns.symptoms') },
     ],
     reactions.map(({ date, foodText, tolerance, symptoms }) => [
-      formatDisplayDate(formatLocalDate(new Date(date))),
+      formatDisplayDate(getLocalDate(date)),
       foodText,
       html`<strong class="${tolerance}">${i18n.t(`vetReport.tolerances.${tolerance}`)}</strong>`,
       symptoms,

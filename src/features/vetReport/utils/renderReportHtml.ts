@@ -1,4 +1,4 @@
-import { formatLocalDate, parseLocalDate } from '@/domain/dates';
+import { getDatePart } from '@/domain/dates';
 import type { Reminder } from '@/domain/records';
 import { joinDetails } from '@/domain/text';
 import { formatDocumentFooter, formatMedicationDetails, formatPetDetails } from '@/features/emergencyCard';
@@ -147,7 +147,7 @@ function renderMedicationTable(title: string, medications: Reminder[]): Html {
     medications.map((medication) => [
       html`<strong>${medication.title}</strong>`,
       formatMedicationDetails(medication),
-      formatDisplayDate(formatLocalDate(parseLocalDate(medication.at))),
+      formatDisplayDate(getDatePart(medication.at)),
     ]),
   );
 }

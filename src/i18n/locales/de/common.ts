@@ -1,7 +1,6 @@
 import type { common as englishCommon } from '../en/common';
 
 export const common: typeof englishCommon = {
-  appName: 'Bowlwise',
   add: 'Hinzufügen',
   save: 'Speichern',
   saved: 'Gespeichert',
@@ -20,9 +19,6 @@ export const common: typeof englishCommon = {
   undo: 'Rückgängig',
   moreOptions: 'Weitere Optionen',
   optional: 'Optional',
-  today: 'Heute',
-  yesterday: 'Gestern',
-  tomorrow: 'Morgen',
   openSettings: 'Einstellungen öffnen',
   loading: 'Wird geladen',
   clearSearch: 'Suche leeren',
@@ -33,7 +29,6 @@ export const common: typeof englishCommon = {
   errorTitle: 'Das hat nicht geklappt',
   errorMessage: 'Etwas ist schiefgelaufen. Bitte versuch es noch einmal.',
   formInvalid: 'Bitte prüfe die markierten Felder.',
-  saveFailed: 'Das konnte nicht gespeichert werden. Bitte versuch es noch einmal.',
   missingMessage: 'Der Eintrag wurde gelöscht, vielleicht auf einem anderen Handy.',
   crashTitle: 'Plum ist gestolpert',
   crashMessage: 'Alles, was du gespeichert hast, ist noch da. Versuchen wir es noch einmal.',

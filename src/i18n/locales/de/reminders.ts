@@ -40,7 +40,7 @@ export const reminders: typeof englishReminders = {
     due: 'Noch nicht abgehakt',
     later: 'Steht heute noch an',
     removed: 'Als nicht gegeben markiert',
-    offline: 'Du bist offline, daher können Häkchen der anderen fehlen. Frag nach, bevor du etwas gibst.',
+    offline: 'Bowlwise hat keine Verbindung, daher können Häkchen der anderen fehlen. Frag nach, bevor du etwas gibst.',
   },
   detail: {
     next: 'Nächste: {{time}}',

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Bowlwise',
   add: 'Add',
   save: 'Save',
   saved: 'Saved',
@@ -18,9 +17,6 @@ export const common = {
   undo: 'Undo',
   moreOptions: 'More options',
   optional: 'Optional',
-  today: 'Today',
-  yesterday: 'Yesterday',
-  tomorrow: 'Tomorrow',
   openSettings: 'Open settings',
   loading: 'Loading',
   clearSearch: 'Clear search',
@@ -31,7 +27,6 @@ export const common = {
   errorTitle: 'That didn’t work',
   errorMessage: 'Something went wrong. Please try again.',
   formInvalid: 'Please check the marked fields.',
-  saveFailed: 'That couldn’t be saved. Please try again.',
   missingMessage: 'It was deleted, perhaps on another phone.',
   crashTitle: 'Plum tripped over something',
   crashMessage: 'Everything you saved is still here. Let’s try that again.',

@@ -38,7 +38,7 @@ export const reminders = {
     due: 'Not ticked off yet',
     later: 'Later today',
     removed: 'Marked as not given',
-    offline: 'You’re offline, so doses that others ticked off may be missing. Ask them before you give one.',
+    offline: 'Bowlwise can’t connect, so doses that others ticked off may be missing. Ask them before you give one.',
   },
   detail: {
     next: 'Next: {{time}}',

@@ -3,9 +3,9 @@ import { createTestDatabase } from '@dev/testing/createMemorySqlDriver';
 import { buildPersonalFood } from '@dev/testing/scanBuilders';
 
 import type { Database } from '../Database';
+import { findFoodSources } from '../foodSources';
 import {
   clearPendingProduct,
-  findFoodSources,
   findProduct,
   type Product,
   setPendingProduct,

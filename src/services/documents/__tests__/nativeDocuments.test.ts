@@ -45,7 +45,9 @@ describe('nativeDocuments', () => {
   it('shares the PDF under its name and MIME type', async () => {
     await sharePdf('PDF');
 
-    expect(shareAsync).toHaveBeenLastCalledWith(new File(Paths.cache, 'Card.pdf').uri, { mimeType: 'application/pdf' });
+    expect(shareAsync).toHaveBeenLastCalledWith(new File(Paths.cache, 'exports', 'Card.pdf').uri, {
+      mimeType: 'application/pdf',
+    });
   });
 
   it('replaces an earlier export of the same name', async () => {

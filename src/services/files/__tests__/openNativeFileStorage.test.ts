@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
+import { getExportDirectory } from '../getExportDirectory';
 import { openNativeFileStorage } from '../openNativeFileStorage';
 
 const BYTES = new Uint8Array([1, 2, 3]);
@@ -24,6 +25,16 @@ describe('openNativeFileStorage', () => {
 
   it('ignores the deletion of a missing file', async () => {
     await expect(openNativeFileStorage('empty').deleteFile('missing.jpg')).resolves.toBeUndefined();
+  });
+
+  it('deletes exported copies with the user’s files', async () => {
+    getExportDirectory().create();
+    const report = new File(getExportDirectory(), 'report.pdf');
+    report.write(BYTES);
+
+    await openNativeFileStorage('exporter').deleteAllFiles();
+
+    expect(report.exists).toBe(false);
   });
 
   it('deletes all of a user’s files', async () => {

@@ -6,13 +6,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Chip, FormDateField, FormTextField, ListRow, RowGroup, WrapRow } from '@/components';
-import { addLocalDays } from '@/domain/dates';
+import { addLocalDays, DAYS_PER_WEEK } from '@/domain/dates';
 import { MAX_PLAN_LENGTH_DAYS, MIN_PLAN_LENGTH_DAYS } from '@/domain/limits';
 import { formatDisplayDate } from '@/i18n/format';
 import { useToday } from '@/services/useToday';
 
 import { StepHeading } from './StepHeading';
-import { DAYS_PER_WEEK, getPlannedEndDate } from '../../utils/dietDays';
+import { getPlannedEndDate } from '../../utils/dietDays';
 import { RECOMMENDED_LENGTH_DAYS } from '../../utils/dietRules';
 import type { PlanFormValues } from '../../utils/planForm';
 

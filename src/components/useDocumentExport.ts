@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components';
 import { useServices } from '@/services/AppServices';
 import type { DocumentService } from '@/services/documents/DocumentService';
+
+import { useToast } from './overlays/ToastProvider';
 
 export interface DocumentExport {
   isPending: boolean;

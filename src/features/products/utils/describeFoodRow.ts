@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import { computeVerdict, type FoodAnalysis, listCautions } from '@/domain/verdict';
-import { describeVerdict, type VerdictDescription } from '@/features/products';
 import { i18n } from '@/i18n';
 import type { PetProfile } from '@/services/database/pets';
+
+import { describeVerdict, type VerdictDescription } from './describeVerdict';
 
 /** Describes a verdict in one row. A row does not list cautions, so a food with one gets no green tick. */
 export function describeFoodRow(

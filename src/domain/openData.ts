@@ -1,0 +1,1 @@
+export const OPEN_DATA_URL = 'https://world.openpetfoodfacts.org';
