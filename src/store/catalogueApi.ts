@@ -7,9 +7,9 @@ import {
   searchProducts,
 } from '@/services/catalogue/search';
 import { hasOutdatedSummaries, refreshSummaries } from '@/services/catalogue/summaries';
+import { supersedeRefusedSubmissions } from '@/services/database/submissions';
 
 import { baseApi, createQueryFn, type EndpointContext } from './baseApi';
-import { supersedeRefusedSubmissions } from '@/services/database/submissions';
 
 /** An open search shows new results after this many summaries. */
 const SUMMARIES_PER_INVALIDATION = 500;

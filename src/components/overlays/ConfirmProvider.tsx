@@ -2,7 +2,6 @@ import { createContext, useCallback, useContext, useRef, useState, type ReactEle
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
-import { ToastDismissalContext } from './ToastProvider';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
@@ -11,21 +10,16 @@ const ConfirmContext = createContext<Confirm | null>(null);
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [options, setOptions] = useState<ConfirmOptions | null>(null);
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
-  const dismissToast = useContext(ToastDismissalContext);
 
-  const confirm = useCallback<Confirm>(
-    (nextOptions) => {
-      // A dialog that is replaced counts as cancelled, so that its caller does not wait forever.
-      resolveRef.current?.(false);
-      Keyboard.dismiss();
-      dismissToast?.();
-      setOptions(nextOptions);
-      return new Promise((resolve) => {
-        resolveRef.current = resolve;
-      });
-    },
-    [dismissToast],
-  );
+  const confirm = useCallback<Confirm>((nextOptions) => {
+    // A dialog that is replaced counts as cancelled, so that its caller does not wait forever.
+    resolveRef.current?.(false);
+    Keyboard.dismiss();
+    setOptions(nextOptions);
+    return new Promise((resolve) => {
+      resolveRef.current = resolve;
+    });
+  }, []);
 
   function handleResolve(isConfirmed: boolean): void {
     setOptions(null);

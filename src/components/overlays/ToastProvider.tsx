@@ -22,7 +22,7 @@ const ToastContext = createContext<ShowToast | null>(null);
 /** The focused Screen reports its tab bar and footer heights here, so that a toast is placed above both. */
 export const ToastAnchorContext = createContext<((anchor: ToastAnchor) => void) | null>(null);
 
-/** A sheet or dialog dismisses the current toast when it opens, because the toast would cover its button. */
+/** A sheet dismisses the current toast when it opens, because the toast would cover its button. */
 export const ToastDismissalContext = createContext<(() => void) | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

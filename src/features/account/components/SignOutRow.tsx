@@ -7,9 +7,9 @@ import { ListRow, useConfirm, useMutationFeedback, useToast } from '@/components
 import { formatList } from '@/i18n/format';
 import { getErrorMessage } from '@/services/api/getErrorMessage';
 import { type UnsentCounts, useLazyCountUnsentDataQuery } from '@/store/accountDataApi';
+import { signOut } from '@/store/accountThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { useAppTheme } from '@/theme';
-import { signOut } from '@/store/accountThunks';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();

@@ -12,13 +12,13 @@ import {
   useConfirm,
   useMutationFeedback,
 } from '@/components';
+import { usePushBeforeLeaving } from '@/features/household';
 import { useManageSubscription } from '@/features/subscription';
+import { deleteAccount } from '@/store/accountThunks';
 import { useAccount, useAppDispatch } from '@/store/hooks';
 
 import { DeletionSummary } from '../components/DeletionSummary';
 import { ExportRow } from '../components/ExportRow';
-import { usePushBeforeLeaving } from '@/features/household';
-import { deleteAccount } from '@/store/accountThunks';
 
 export function AccountDeletionScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { createTextSchema, useConfirm, useDiscardGuard } from '@/components';
+import { getAllergenKey } from '@/domain/allergenChoices';
 import { MAX_DOCUMENT_LENGTH } from '@/domain/limits';
 import type { Allergy } from '@/domain/records';
 import { useProposeAllergensMutation } from '@/store/aiApi';
 
 import { useAiAccess } from './useAiAccess';
 import { type Proposal, type ResolvedProposals, resolveProposals } from '../utils/resolveProposals';
-import { getAllergenKey } from '@/domain/allergenChoices';
 
 export interface ProposalReview {
   proposal: Proposal;

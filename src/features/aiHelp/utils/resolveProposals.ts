@@ -1,5 +1,5 @@
-import type { ApiSchemas } from '@/types/ApiSchemas';
 import { type AllergenChoice, coversChoice, getAllergenKey, parseAllergenChoices } from '@/domain/allergenChoices';
+import type { ApiSchemas } from '@/types/ApiSchemas';
 
 export interface Proposal extends AllergenChoice, Pick<ApiSchemas['AllergenProposal'], 'status' | 'passage'> {}
 

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '@/components';
+import type { AllergenChoice } from '@/domain/allergenChoices';
 import { ALLERGENS, coversAllergen } from '@/domain/allergens';
 import { i18n } from '@/i18n';
 import { formatAllergen, formatAllergy, formatInlineLabel } from '@/i18n/allergens';
-
-import type { AllergenChoice } from '@/domain/allergenChoices';
 
 const MEMBER_EXAMPLE_COUNT = 2;
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { NavigationHeader, RowGroup, Screen, SearchField, Section } from '@/components';
+import { type AllergenChoice, getAllergenKey } from '@/domain/allergenChoices';
 import { MAX_LINE_LENGTH } from '@/domain/limits';
 import type { Allergy } from '@/domain/records';
 import { MissingPetScreen } from '@/features/pets';
@@ -13,7 +14,6 @@ import type { ScreenProps } from '@/types/navigation';
 import { AllergenChoiceRow } from '../components/AllergenChoiceRow';
 import { AllergySheet } from '../components/AllergySheet';
 import { listPickerSections } from '../utils/listPickerSections';
-import { type AllergenChoice, getAllergenKey } from '@/domain/allergenChoices';
 
 function findAllergy(allergies: Allergy[], choice: AllergenChoice): Allergy | undefined {
   return allergies.find((allergy) => getAllergenKey(allergy) === getAllergenKey(choice));

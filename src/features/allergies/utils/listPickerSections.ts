@@ -1,8 +1,8 @@
+import { type AllergenChoice, findAllergenIds, splitAllergenNames } from '@/domain/allergenChoices';
 import { ALLERGENS, findAllergenByName, listCommonestAllergens, searchAllergens } from '@/domain/allergens';
 import type { Species } from '@/domain/records';
 import { i18n } from '@/i18n';
 import { formatAllergen } from '@/i18n/allergens';
-import { type AllergenChoice, findAllergenIds, splitAllergenNames } from '@/domain/allergenChoices';
 
 interface PickerSection {
   title: string;

@@ -1,7 +1,7 @@
+import { type AllergenChoice, coversChoice, parseAllergenChoices } from '@/domain/allergenChoices';
 import { ALLERGENS } from '@/domain/allergens';
 import type { Allergy } from '@/domain/records';
 import { analyzeFood, computeVerdict, type VerdictAllergy } from '@/domain/verdict';
-import { type AllergenChoice, coversChoice, parseAllergenChoices } from '@/domain/allergenChoices';
 
 export function isSameName(firstName: string, secondName: string | null | undefined): boolean {
   return firstName.trim().toLowerCase() === secondName?.trim().toLowerCase();

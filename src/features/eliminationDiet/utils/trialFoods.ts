@@ -1,3 +1,4 @@
+import { findAllergenIds } from '@/domain/allergenChoices';
 import { coversAllergen } from '@/domain/allergens';
 import type { FoodReference, TrialFood } from '@/domain/records';
 import { analyzeFood, summarizeFood } from '@/domain/verdict';
@@ -5,7 +6,6 @@ import type { Diet } from '@/services/database/diets';
 
 import { listRunningChallenges } from './dietDays';
 import { isSameName } from './ingredients';
-import { findAllergenIds } from '@/domain/allergenChoices';
 
 /** `name` identifies the food only when both references are null. */
 type DietFood = FoodReference & { name?: string };

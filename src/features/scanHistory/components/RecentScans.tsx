@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, Section } from '@/components';
+import { OpenDataCredit } from '@/features/foodSearch';
 import { useListRecentScansQuery } from '@/store/scansApi';
 
 import { ScanRow } from './ScanRow';
-import { OpenDataCredit } from '@/features/foodSearch';
 
 /** Renders nothing before the first scan. */
 export function RecentScans(): ReactElement | null {

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, FormTextField } from '@/components';
+import { findAllergenIds } from '@/domain/allergenChoices';
 import { type AllergenId, coversAllergen } from '@/domain/allergens';
 import { MAX_LINE_LENGTH } from '@/domain/limits';
 import type { EliminationPlan } from '@/domain/records';
@@ -15,7 +16,6 @@ import { formatInlineIngredient } from '../../utils/dietLabels';
 import { findMatchingAllergy, parseIngredient } from '../../utils/ingredients';
 import type { PlanFormValues } from '../../utils/planForm';
 import { IngredientField } from '../IngredientField';
-import { findAllergenIds } from '@/domain/allergenChoices';
 
 const INGREDIENT_FIELDS: { name: 'protein' | 'carb'; suggestedIds: AllergenId[] }[] = [
   { name: 'protein', suggestedIds: ['rabbit', 'horse', 'venison', 'kangaroo', 'goat', 'insect', 'ostrich', 'duck'] },
