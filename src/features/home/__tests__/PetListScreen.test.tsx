@@ -4,6 +4,7 @@ import { addLocalDays, getToday } from '@/domain/dates';
 import { buildAllergy, buildPet } from '@dev/testing/builders';
 import { buildReminder, buildWeightEntry } from '@dev/testing/careBuilders';
 import { createTestServices } from '@dev/testing/createTestServices';
+import { deliverRemoteEdit } from '@dev/testing/deliverRemoteEdit';
 import { buildPlan } from '@dev/testing/dietBuilders';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -31,6 +32,18 @@ describe('PetListScreen', () => {
     await user.press(await screen.findByRole('button', { name: 'I have an invite code' }));
 
     expect(await screen.findByRole('button', { name: /^Join/ })).toBeOnTheScreen();
+  });
+
+  it('is reached in one step from the nested screen of a deleted pet', async () => {
+    const pet = buildPet();
+    const app = await renderApp({ records: { pet: [pet] } });
+    await app.user.press(screen.getByRole('button', { name: /Mila/ }));
+    await app.user.press(await screen.findByText('Allergies'));
+    await deliverRemoteEdit(app, { pet: [{ ...pet, deletedAt: new Date().toISOString() }] });
+
+    await app.user.press(await screen.findByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText('Add your first pet')).toBeOnTheScreen();
   });
 
   it('lists a due check-in under Today', async () => {

@@ -9,13 +9,18 @@ export function MissingPetScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
+  // The screens below this one usually show the same pet.
+  function openPetList(): void {
+    navigation.navigate('Tabs', { screen: 'Pets', params: { screen: 'PetList', pop: true } }, { pop: true });
+  }
+
   return (
     <Screen header={<NavigationHeader />}>
       <EmptyState
         mood="searching"
         title={t('pets.missing.title')}
         message={t('pets.missing.message')}
-        action={{ label: t('common.close'), onPress: navigation.goBack }}
+        action={{ label: t('common.close'), onPress: openPetList }}
       />
     </Screen>
   );
