@@ -1,3 +1,4 @@
+import { mergeEdits } from '@/domain/mergeEdits';
 import type { DiaryEntry } from '@/domain/records';
 import { createTriggerReport, listDiaryAllergenIds, type TriggerQuery } from '@/services/database/diaryAllergens';
 import {
@@ -52,8 +53,12 @@ export const {
       keepUnusedDataFor: 0,
     }),
     saveDiaryEntry: build.mutation({
-      queryFn: createQueryFn((entry: RecordDraft<'diaryEntry'>, { database }) =>
-        database.runTransaction((transaction) => saveRecord(transaction, 'diaryEntry', entry)),
+      queryFn: createQueryFn(
+        ({ original, edited }: Record<'original' | 'edited', RecordDraft<'diaryEntry'>>, { database }) =>
+          database.runTransaction(async (transaction) => {
+            const latest = (await findRecord(transaction, 'diaryEntry', edited.id)) ?? original;
+            return saveRecord(transaction, 'diaryEntry', mergeEdits({ original, edited, latest }));
+          }),
       ),
       invalidatesTags: ['diaryEntry'],
     }),

@@ -92,6 +92,15 @@ function startsWithAdditives(list: IngredientList): boolean {
   );
 }
 
+/** A contributor's paraphrase of the label: "fish, water". A real list this short names its species or its share. */
+function isParaphrase({ hasHeading, segments }: IngredientList): boolean {
+  if (hasHeading || segments.length >= LEADING_ENTRY_COUNT) return false;
+  const isVague = ({ mentions }: Segment): boolean => mentions.some(({ cause }) => cause === 'vagueTerm');
+  const isGenericWord = (segment: Segment): boolean =>
+    segment.tokens.length === 1 && (isVague(segment) || segment.mentions.length === 0);
+  return segments.some(isVague) && segments.every(isGenericWord);
+}
+
 function hasUnrecognizedStart(list: IngredientList): boolean {
   return listEntries(list).slice(0, LEADING_ENTRY_COUNT).some(isUnrecognized);
 }
@@ -100,6 +109,7 @@ function findDefect(mainList: IngredientList, recipes: IngredientList[], text: s
   if (!isSupportedLanguage(mainList.segments)) return 'unsupportedLanguage';
 
   if (startsWithAdditives(mainList)) return 'analysisOnly';
+  if (isParaphrase(mainList)) return 'notAList';
   if (isDamaged(mainList, text) || recipes.some(hasUnrecognizedStart)) return 'unrecognizedIngredient';
   return recipes.some((list) => isIncomplete(list, text)) ? 'incomplete' : null;
 }

@@ -45,7 +45,7 @@ describe('computeQualityScore', () => {
 
   it.each([
     ['Meat and animal derivatives (liver, poultry), rice', -10],
-    ['Meat, cereals', -20],
+    ['Meat, cereals, minerals', -20],
     ['Meat, cereals, vegetables, oils and fats', -30],
     ['Beef, fish broth, poultry flavour, vegetable stock', 0],
     ['Meat in gravy, meat and broth', -20],

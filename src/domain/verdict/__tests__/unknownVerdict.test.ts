@@ -28,6 +28,8 @@ describe.each([
       'Water, minerals',
       'Salmon',
       'Salmon and rice',
+      'Fish, water',
+      'Cereals, vegetables',
       'Lamb & Rice\n\n400 g',
       'Baked with the finest ingredients: lamb and rice',
       'Con i migliori ingredienti: agnello e riso',

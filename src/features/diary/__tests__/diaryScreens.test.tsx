@@ -4,6 +4,7 @@ import { deleteRecord, selectRecords } from '@/services/database/records';
 import { baseApi } from '@/store/baseApi';
 import { SAMPLE_PRODUCTS } from '@dev/fakeServer/sampleProducts';
 import { buildAllergy, buildPet } from '@dev/testing/builders';
+import { deliverRemoteEdit } from '@dev/testing/deliverRemoteEdit';
 import { buildDiaryEntry, buildDiaryWithTrigger, getPastTimestamp } from '@dev/testing/diaryBuilders';
 import { buildPlan } from '@dev/testing/dietBuilders';
 import { flushUpdates, renderApp } from '@dev/testing/renderApp';
@@ -112,6 +113,16 @@ describe('diary', () => {
     await app.user.press(await screen.findByRole('radio', { name: 'Bad' }));
 
     expect(await saveEntry(app)).toMatchObject([{ id: TUNA_ENTRY.id, date: TUNA_ENTRY.date, tolerance: 'bad' }]);
+  });
+
+  it('keeps symptoms that another phone added while the editor was open', async () => {
+    const app = await renderDiary({ diaryEntry: [TUNA_ENTRY] });
+    await pressButton(app.user, /40\sg/);
+    await app.user.press(await screen.findByRole('radio', { name: 'Bad' }));
+
+    await deliverRemoteEdit(app, { diaryEntry: [{ ...TUNA_ENTRY, symptoms: 'Red ears' }] });
+
+    expect(await saveEntry(app)).toMatchObject([{ tolerance: 'bad', symptoms: 'Red ears' }]);
   });
 
   it('keeps the input when the entry is deleted elsewhere', async () => {

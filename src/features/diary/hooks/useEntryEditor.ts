@@ -29,7 +29,7 @@ export function useEntryEditor(entry: EntryDraft, petName: string): EntryEditor 
     initialValues: createEntryFormValues(entry),
     validationSchema: createEntrySchema,
     async onSubmit(values) {
-      const mutation = saveEntry(applyEntryFormValues(entry, values));
+      const mutation = saveEntry({ original: entry, edited: applyEntryFormValues(entry, values) });
       if (await reportMutation(mutation, { message: t('diary.editor.saved', { name: petName }) })) navigation.goBack();
     },
   });
@@ -39,7 +39,7 @@ export function useEntryEditor(entry: EntryDraft, petName: string): EntryEditor 
     formik.resetForm();
     const isDeleted = await reportMutation(deleteEntry(entry.id), {
       message: t('diary.editor.deleted'),
-      onUndo: () => reportMutation(saveEntry(entry)),
+      onUndo: () => reportMutation(saveEntry({ original: entry, edited: entry })),
     });
     if (isDeleted) navigation.goBack();
   }

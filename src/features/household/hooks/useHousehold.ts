@@ -1,10 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 
-import { addForegroundListener, addReconnectListener } from '@/services/appLifecycle';
+import { addResumeListener, useIsForeground } from '@/services/appLifecycle';
 import { useAccount, useAppDispatch } from '@/store/hooks';
 import { type Household, useGetHouseholdQuery } from '@/store/householdApi';
 import { runSync } from '@/store/syncThunks';
+
+const POLLING_INTERVAL_MS = 15_000;
 
 interface HouseholdState {
   /** Null if the user is in no household, and undefined until it has loaded. */
@@ -15,15 +17,18 @@ interface HouseholdState {
   refreshHousehold: () => Promise<unknown>;
 }
 
-/** Members and invites are not synced, so they are fetched on mount, on foreground and on reconnect. */
+/** Members and invites are not synced, so they are fetched on mount, on foreground, on reconnect and periodically. */
 export function useHousehold(): HouseholdState {
   const dispatch = useAppDispatch();
   const { householdId } = useAccount();
-  const query = useGetHouseholdQuery(householdId ?? skipToken, { refetchOnMountOrArgChange: true });
+  const isForeground = useIsForeground();
+  const query = useGetHouseholdQuery(householdId ?? skipToken, {
+    refetchOnMountOrArgChange: true,
+    pollingInterval: isForeground ? POLLING_INTERVAL_MS : 0,
+  });
   const { refetch } = query;
 
-  useEffect(() => (householdId ? addForegroundListener(refetch) : undefined), [householdId, refetch]);
-  useEffect(() => (householdId ? addReconnectListener(refetch) : undefined), [householdId, refetch]);
+  useEffect(() => (householdId ? addResumeListener(refetch) : undefined), [householdId, refetch]);
 
   return {
     household: householdId ? query.currentData : null,

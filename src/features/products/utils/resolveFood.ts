@@ -1,5 +1,6 @@
 import type { FoodReference, PersonalFood } from '@/domain/records';
 import { analyzeFood, type FoodAnalysis } from '@/domain/verdict';
+import { i18n } from '@/i18n';
 import { buildFoodInput, type FoodSources } from '@/services/database/foodSources';
 import type { Product } from '@/services/database/products';
 
@@ -26,7 +27,9 @@ export function resolveFood(
   const ownLists = unsavedText ? [{ name: '', ingredientsText: unsavedText }, ...personalFoods] : personalFoods;
   return {
     reference: { productBarcode: barcode, personalFoodId: savedFood?.id ?? null },
-    name: savedFood?.name ?? (product ? product.name || product.brand || product.barcode : ''),
+    name:
+      savedFood?.name ??
+      (product ? product.name || product.brand || i18n.t('products.barcode.value', { barcode }) : ''),
     product,
     savedFood,
     unsavedText,
