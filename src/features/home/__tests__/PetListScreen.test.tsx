@@ -64,6 +64,17 @@ describe('PetListScreen', () => {
     expect(await screen.findByText('Ear drops for Mila')).toBeOnTheScreen();
   });
 
+  it('warns offline that a shared pet’s ticks may be missing', async () => {
+    const pet = buildPet({ ownerScope: { householdId: 'household' } });
+    const reminder = buildReminder({ petId: pet.id, at: `${getToday()}T18:00`, repeat: 'daily' });
+    const services = createTestServices();
+    services.server.setSwitches({ isOffline: true });
+
+    await renderApp({ services, records: { pet: [pet], reminder: [reminder] } });
+
+    expect(await screen.findByText(/doses that others ticked off may be missing/)).toBeOnTheScreen();
+  });
+
   it('opens the overview with the pet’s latest weight', async () => {
     const pet = buildPet();
     const records = { pet: [pet], weightEntry: [buildWeightEntry({ petId: pet.id, kg: 4.2 })] };

@@ -28,7 +28,7 @@ export function AllergySummaryCard({ pet, onPress }: { pet: PetProfile; onPress:
               key={allergy.id}
               tone={allergy.status === 'confirmed' ? 'error' : 'neutral'}
               icon={allergy.status === 'confirmed' ? BadgeCheck : undefined}
-              label={joinDetails([formatAllergy(allergy), t(`allergies.statusInline.${allergy.status}`)])}
+              label={joinDetails([formatAllergy(allergy), t(`allergies.statusShort.${allergy.status}`)])}
             />
           ))}
         </WrapRow>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Section } from '@/components';
 import { useTodayCheckIns } from '@/features/eliminationDiet';
-import { OccurrenceRow, useTodayOccurrences } from '@/features/reminders';
+import { OccurrenceRow, OfflineDoseBanner, useTodayOccurrences } from '@/features/reminders';
 
 /** Renders nothing on a day without check-ins, doses or appointments. */
 export function TodaySection(): ReactElement | null {
@@ -17,6 +17,7 @@ export function TodaySection(): ReactElement | null {
 
   return (
     <Section title={t('formats.today')}>
+      <OfflineDoseBanner petReminders={occurrences} />
       <RowGroup>
         {checkIns.map(({ pet, isDone }) => (
           <ListRow

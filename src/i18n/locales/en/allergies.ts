@@ -3,6 +3,7 @@ export const allergies = {
   profileTitle: '{{name}}’s allergies',
   status: { confirmed: 'Vet-confirmed', suspected: 'Suspected' },
   statusInline: { confirmed: 'vet-confirmed', suspected: 'suspected' },
+  statusShort: { confirmed: 'confirmed', suspected: 'suspected' },
   statusLabel: 'How sure are you?',
   statusHint: 'Both count the same when you scan.',
   count_zero: 'No allergens yet',
