@@ -1,4 +1,3 @@
-import { collectQualityFacts } from './qualityScore';
 import type { AnalyzedIngredient, Caution, FoodAnalysis, FoodInput, IngredientLocation, TextSource } from './types';
 import { coversAllergen } from '../allergens';
 import { parseLabel } from '../ingredients/parse';
@@ -111,7 +110,7 @@ export function analyzeFood({ name, species, ingredientsText, otherIngredientsTe
     species: species ?? null,
     ingredients: name ? [...listedIngredients, ...analyzeName(name, listedIngredients)] : listedIngredients,
     toxinCautions: findToxinCautions(labels),
-    qualityFacts: collectQualityFacts(displayedLabel),
+    displayedLabel,
   };
 }
 

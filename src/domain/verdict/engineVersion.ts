@@ -2,4 +2,4 @@
  * A hash of the engine's source and vocabulary. A summary stored under another value must be recomputed.
  * `engineVersion.test.ts` fails, and prints the new value, when the hash changes.
  */
-export const ENGINE_VERSION: string = '8284746ea3ca';
+export const ENGINE_VERSION: string = '22acbefb7b3f';

@@ -92,7 +92,7 @@ function sumMeatPercentages({ mainList, text }: Label): number {
   return Math.min(100, Math.round(sum * 1000) / 1000);
 }
 
-export function collectQualityFacts(label: Label): QualityFacts {
+function collectQualityFacts(label: Label): QualityFacts {
   const entries = label.mainList.filter(isEntry);
   return {
     isNamedMeatFirst: entries[0] !== undefined && isMeatEntry(entries[0]) && !isVagueEntry(entries[0]),
@@ -111,8 +111,9 @@ export function getQualityLabel(score: number): QualityLabel {
 }
 
 /** Returns null if the list is not understood. */
-export function computeQualityScore({ unknownReason, qualityFacts: facts }: FoodAnalysis): QualityScore | null {
+export function computeQualityScore({ unknownReason, displayedLabel }: FoodAnalysis): QualityScore | null {
   if (unknownReason !== null) return null;
+  const facts = collectQualityFacts(displayedLabel);
   const allTerms: QualityScore['terms'] = [
     { id: 'base', points: 50 },
     { id: 'namedMeatFirst', points: facts.isNamedMeatFirst ? 20 : 0 },

@@ -1,4 +1,4 @@
-import type { ListDefect, Mention, TextRange } from '../ingredients/types';
+import type { Label, ListDefect, Mention, TextRange } from '../ingredients/types';
 import type { Allergy, Species } from '../records';
 import type { AllergenId } from '../vocabulary/catalogue';
 import type { ToxinId } from '../vocabulary/types';
@@ -48,7 +48,7 @@ export interface FoodAnalysis {
   /** The input of `listCautions`. */
   toxinCautions: Caution[];
   /** The input of `computeQualityScore`. */
-  qualityFacts: QualityFacts;
+  displayedLabel: Label;
 }
 
 export type VerdictColor = 'green' | 'orange' | 'red' | 'unknown';
