@@ -5,7 +5,6 @@ import { persistStore } from 'redux-persist';
 
 import { AppProviders } from '@/AppProviders';
 import { AppNavigation } from '@/navigation/AppNavigation';
-import { upsertRecordRow } from '@/services/database/recordRows';
 import { openUserSession, type UserSession } from '@/services/UserSession';
 import { baseApi } from '@/store/baseApi';
 import { type AppStore, createAppStore } from '@/store/createAppStore';
@@ -15,7 +14,7 @@ import type { RootStackParamList } from '@/types/navigation';
 
 import { buildAccount } from './builders';
 import { createTestServices, type TestServices } from './createTestServices';
-import { listRecords, type RecordSet } from './RecordSet';
+import { type RecordSet, storeRecords } from './RecordSet';
 
 type Route = {
   [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
@@ -108,8 +107,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
 
   const session = await openUserSession(services, { userId: account.id, token: account.id, onUnauthorized: jest.fn() });
   await session.database.runTransaction(async (transaction) => {
-    for (const { type, record } of listRecords(records))
-      await upsertRecordRow(transaction, type, record, { isDirty: false });
+    await storeRecords(transaction, records);
     for (const petId of readOnlyPetIds)
       await transaction.runAsync('UPDATE pets SET isReadOnly = 1 WHERE id = ?', [petId]);
   });

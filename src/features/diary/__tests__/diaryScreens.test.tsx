@@ -7,6 +7,7 @@ import { buildAllergy, buildPet } from '@dev/testing/builders';
 import { deliverRemoteEdit } from '@dev/testing/deliverRemoteEdit';
 import { buildDiaryEntry, buildDiaryWithTrigger, getPastTimestamp } from '@dev/testing/diaryBuilders';
 import { buildPlan } from '@dev/testing/dietBuilders';
+import { pressButtons } from '@dev/testing/pressButtons';
 import { flushUpdates, renderApp } from '@dev/testing/renderApp';
 import { buildPersonalFood } from '@dev/testing/scanBuilders';
 import { setCurrentTime } from '@dev/testing/setCurrentTime';
@@ -29,18 +30,14 @@ function renderDiary(records = {}, options = {}) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function startEntry(user, foodText) {
-  await pressButton(user, 'Log a food');
+  await pressButtons(user, 'Log a food');
   await user.paste(await screen.findByLabelText('Food'), foodText);
 }
 
 /** Returns the stored entries, the oldest first. */
 async function saveEntry({ user, getSession }) {
-  await pressButton(user, 'Save');
+  await pressButtons(user, 'Save');
   await screen.findByText('Saved in Mila’s diary');
   await flushUpdates();
   return selectRecords(getSession().database, 'diaryEntry', 'TRUE ORDER BY date');
@@ -53,8 +50,8 @@ describe('diary', () => {
     await startEntry(user, 'Boiled turkey');
     await user.paste(screen.getByLabelText('Amount'), '62,5');
     await user.press(screen.getByRole('radio', { name: 'Mild' }));
-    await pressButton(user, 'Itching');
-    await pressButton(user, 'Save');
+    await pressButtons(user, 'Itching');
+    await pressButtons(user, 'Save');
 
     expect(await screen.findByRole('button', { name: /63\sg · Itching/ })).toHaveTextContent(/Boiled turkey.*Mild/);
     expect(await screen.findByRole('button', { name: 'Log Boiled turkey again' })).toBeOnTheScreen();
@@ -64,7 +61,7 @@ describe('diary', () => {
     const app = await renderDiary({ allergy: [buildAllergy({ petId })] });
 
     await startEntry(app.user, 'tender');
-    await pressButton(app.user, /Tender Bites Adult/);
+    await pressButtons(app.user, /Tender Bites Adult/);
 
     expect(await screen.findByText('Contains chicken')).toBeOnTheScreen();
     expect(await saveEntry(app)).toMatchObject([{ productBarcode: SAMPLE_PRODUCTS.chicken.barcode }]);
@@ -75,7 +72,7 @@ describe('diary', () => {
     const app = await renderDiary({ personalFood: [food] });
 
     await startEntry(app.user, 'jerky');
-    await pressButton(app.user, /Market jerky/);
+    await pressButtons(app.user, /Market jerky/);
 
     expect(await saveEntry(app)).toMatchObject([{ personalFoodId: food.id, foodText: 'Market jerky' }]);
   });
@@ -92,7 +89,7 @@ describe('diary', () => {
     const { user } = await renderDiary();
 
     await startEntry(user, '  ');
-    await pressButton(user, 'Save');
+    await pressButtons(user, 'Save');
 
     expect(await screen.findByText('Type a food or choose one.')).toBeOnTheScreen();
   });
@@ -100,7 +97,7 @@ describe('diary', () => {
   it('logs a recent food again in two taps, without its reaction', async () => {
     const app = await renderDiary({ diaryEntry: [{ ...TUNA_ENTRY, tolerance: 'bad', symptoms: 'Vomiting' }] });
 
-    await pressButton(app.user, 'Log Tuna again');
+    await pressButtons(app.user, 'Log Tuna again');
     const [, newEntry] = await saveEntry(app);
 
     expect(newEntry).toMatchObject({ foodText: 'Tuna', amountGrams: 40, tolerance: 'good', symptoms: null });
@@ -109,7 +106,7 @@ describe('diary', () => {
   it('edits an entry', async () => {
     const app = await renderDiary({ diaryEntry: [TUNA_ENTRY] });
 
-    await pressButton(app.user, /40\sg/);
+    await pressButtons(app.user, /40\sg/);
     await app.user.press(await screen.findByRole('radio', { name: 'Bad' }));
 
     expect(await saveEntry(app)).toMatchObject([{ id: TUNA_ENTRY.id, date: TUNA_ENTRY.date, tolerance: 'bad' }]);
@@ -117,7 +114,7 @@ describe('diary', () => {
 
   it('keeps symptoms that another phone added while the editor was open', async () => {
     const app = await renderDiary({ diaryEntry: [TUNA_ENTRY] });
-    await pressButton(app.user, /40\sg/);
+    await pressButtons(app.user, /40\sg/);
     await app.user.press(await screen.findByRole('radio', { name: 'Bad' }));
 
     await deliverRemoteEdit(app, { diaryEntry: [{ ...TUNA_ENTRY, symptoms: 'Red ears' }] });
@@ -127,7 +124,7 @@ describe('diary', () => {
 
   it('keeps the input when the entry is deleted elsewhere', async () => {
     const app = await renderDiary({ diaryEntry: [TUNA_ENTRY] });
-    await pressButton(app.user, /40\sg/);
+    await pressButtons(app.user, /40\sg/);
     await app.user.press(await screen.findByRole('radio', { name: 'Mild' }));
     await app.user.paste(screen.getByLabelText('Symptoms'), 'Red ears');
 
@@ -143,11 +140,11 @@ describe('diary', () => {
 
   it('restores a deleted entry on undo', async () => {
     const { user } = await renderDiary({ diaryEntry: [TUNA_ENTRY] });
-    await pressButton(user, /40\sg/);
-    await pressButton(user, 'Delete entry');
+    await pressButtons(user, /40\sg/);
+    await pressButtons(user, 'Delete entry');
     await screen.findByText('Nothing in the bowl yet');
 
-    await pressButton(user, 'Undo');
+    await pressButtons(user, 'Undo');
 
     expect(await screen.findByRole('button', { name: 'Log Tuna again' })).toBeOnTheScreen();
   });
@@ -200,7 +197,7 @@ describe('possible triggers', () => {
   it('names an allergen from free text, with its counts', async () => {
     const { user } = await renderDiary({ diaryEntry: buildDiaryWithTrigger(petId, 'A bit of cheese') });
 
-    await pressButton(user, /Possible triggers/);
+    await pressButtons(user, /Possible triggers/);
 
     expect(await screen.findByRole('heading', { name: 'Dairy' })).toBeOnTheScreen();
     expect(screen.getByText('Before 5 of 5 bad days')).toBeOnTheScreen();
@@ -224,7 +221,7 @@ describe('possible triggers', () => {
   it('adds a trigger as a suspected allergy', async () => {
     const { user, getSession } = await renderDiary({ diaryEntry: buildDiaryWithTrigger(petId, 'Cheese') }, { route });
 
-    await pressButton(user, 'Add as suspected: Dairy');
+    await pressButtons(user, 'Add as suspected: Dairy');
     await screen.findByText('In Mila’s allergies');
 
     const allergies = await selectRecords(getSession().database, 'allergy', 'TRUE');

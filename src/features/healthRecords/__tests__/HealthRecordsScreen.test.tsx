@@ -4,6 +4,7 @@ import { Circle } from 'react-native-svg';
 import { selectRecords } from '@/services/database/records';
 import { buildPet } from '@dev/testing/builders';
 import { buildVaccination, buildWeightEntry } from '@dev/testing/careBuilders';
+import { pressButtons } from '@dev/testing/pressButtons';
 import { renderApp } from '@dev/testing/renderApp';
 import { setCurrentTime } from '@dev/testing/setCurrentTime';
 
@@ -19,17 +20,13 @@ function renderRecords(records = {}, options = {}) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => setCurrentTime('2027-01-09T09:00'));
 
 describe('weight', () => {
   async function addWeight(user, text) {
-    await pressButton(user, 'Add a weight');
+    await pressButtons(user, 'Add a weight');
     await user.paste(screen.getByLabelText(/^Weight in/), text);
-    await pressButton(user, 'Save');
+    await pressButtons(user, 'Save');
   }
 
   it.each([
@@ -59,8 +56,8 @@ describe('weight', () => {
     const weightEntry = [buildWeightEntry({ petId, kg: 4.1234 })];
     const { user, getSession } = await renderRecords({ weightEntry }, { preferences: { weightUnit: 'lb' } });
 
-    await pressButton(user, '9.09 lb');
-    await pressButton(user, 'Save');
+    await pressButtons(user, '9.09 lb');
+    await pressButtons(user, 'Save');
 
     await screen.findByText('Weight saved');
     expect(await selectRecords(getSession().database, 'weightEntry', 'TRUE')).toMatchObject([{ kg: 4.1234 }]);
@@ -68,11 +65,11 @@ describe('weight', () => {
 
   it('restores a deleted entry on undo', async () => {
     const { user } = await renderRecords({ weightEntry: [buildWeightEntry({ petId })] });
-    await pressButton(user, '4.2 kg');
-    await pressButton(user, 'Delete this weight');
+    await pressButtons(user, '4.2 kg');
+    await pressButtons(user, 'Delete this weight');
     await screen.findByText('No weights yet');
 
-    await pressButton(user, 'Undo');
+    await pressButtons(user, 'Undo');
 
     expect(await screen.findByRole('button', { name: '4.2 kg' })).toBeOnTheScreen();
   });
@@ -107,7 +104,7 @@ describe('vaccinations', () => {
 
   async function renderWithReminder() {
     const { user, services } = await renderVaccinations('2027-02-01');
-    await pressButton(user, 'Remind me');
+    await pressButtons(user, 'Remind me');
     await waitFor(() => expect(services.notifications.listScheduled()).toHaveLength(1));
     return { user, notifications: services.notifications };
   }
@@ -116,9 +113,9 @@ describe('vaccinations', () => {
     const { user } = await renderVaccinations('2027-01-01');
     await screen.findByText('Overdue since Jan 1, 2027');
 
-    await pressButton(user, 'Given again');
+    await pressButtons(user, 'Given again');
     await user.press(screen.getByRole('radio', { name: 'After 3 years' }));
-    await pressButton(user, 'Save');
+    await pressButtons(user, 'Save');
 
     expect(await screen.findByText('Up to date until Jan 9, 2030')).toBeOnTheScreen();
     expect(screen.queryByText(/Overdue/)).not.toBeOnTheScreen();
@@ -135,9 +132,9 @@ describe('vaccinations', () => {
   it('moves the reminder with the due date', async () => {
     const { user, notifications } = await renderWithReminder();
 
-    await pressButton(user, 'Rabies');
+    await pressButtons(user, 'Rabies');
     await user.press(screen.getByRole('radio', { name: 'After 3 years' }));
-    await pressButton(user, 'Save');
+    await pressButtons(user, 'Save');
 
     const timestamp = new Date('2028-12-25T09:00').getTime();
     await waitFor(() => expect(notifications.listScheduled()).toMatchObject([{ trigger: { timestamp } }]));
@@ -149,7 +146,7 @@ describe('vaccinations', () => {
   ])('cancels the reminder when the vaccine is %s', async (_name, buttonNames) => {
     const { user, notifications } = await renderWithReminder();
 
-    for (const name of buttonNames) await pressButton(user, name);
+    for (const name of buttonNames) await pressButtons(user, name);
 
     await waitFor(() => expect(notifications.listScheduled()).toEqual([]));
   });

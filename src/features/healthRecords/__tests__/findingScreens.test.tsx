@@ -5,6 +5,7 @@ import { pickDocument } from '@/services/documentPicker';
 import { buildPet } from '@dev/testing/builders';
 import { buildAttachment, buildFinding } from '@dev/testing/careBuilders';
 import { setIsConnected } from '@dev/testing/netInfoMock';
+import { pressButtons } from '@dev/testing/pressButtons';
 import { renderApp } from '@dev/testing/renderApp';
 
 jest.mock('@/services/documentPicker', () => ({ pickDocument: jest.fn() }));
@@ -23,16 +24,12 @@ function renderFinding(options = {}) {
   });
 }
 
-async function pressButtons(user, names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
-}
-
 it('opens an added PDF from the app’s own storage', async () => {
   const file = { id: 'letter', uri: 'file:///cache/1.pdf', fileName: 'Letter.pdf', mimeType: 'application/pdf' };
   pickDocument.mockResolvedValue({ status: 'picked', file });
   const { user, services } = await renderFinding();
 
-  await pressButtons(user, ['Edit finding', 'Add PDF', 'Save', 'Letter.pdf']);
+  await pressButtons(user, 'Edit finding', 'Add PDF', 'Save', 'Letter.pdf');
 
   expect(services.documents.openFile).toHaveBeenCalledWith({
     uri: 'memory://letter.pdf',
@@ -48,7 +45,7 @@ it.each([
   pickDocument.mockResolvedValue({ status, fileName: 'Scan.pdf' });
   const { user } = await renderFinding();
 
-  await pressButtons(user, ['Edit finding', 'Add PDF']);
+  await pressButtons(user, 'Edit finding', 'Add PDF');
 
   expect(await screen.findByText(expectedPattern)).toBeOnTheScreen();
 });
@@ -70,7 +67,7 @@ it.each([
 ])('has deleted the removed file at "%s"', async (toastMessage, buttonNames) => {
   const { user, getSession } = await renderFinding();
 
-  await pressButtons(user, buttonNames);
+  await pressButtons(user, ...buttonNames);
 
   await screen.findByText(toastMessage);
   expect(await getSession().files.findUri(storedFileName)).toBeNull();
@@ -79,7 +76,7 @@ it.each([
 it('keeps a removed file when the edit is discarded', async () => {
   const { user, getSession } = await renderFinding();
 
-  await pressButtons(user, ['Edit finding', 'Remove Lab report.pdf', 'Back', 'Discard']);
+  await pressButtons(user, 'Edit finding', 'Remove Lab report.pdf', 'Back', 'Discard');
 
   await screen.findByRole('button', { name: 'Delete finding' });
   expect(await getSession().files.findUri(storedFileName)).not.toBeNull();
